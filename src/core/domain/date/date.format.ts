@@ -1,0 +1,29 @@
+/** The formatter is created on first use, because construction is slow on Hermes. */
+function createFormatter(options: Intl.DateTimeFormatOptions): (date: Date) => string {
+  let formatter: Intl.DateTimeFormat | undefined
+  return (date) => {
+    // A cached formatter keeps its time zone when the device changes zone, so it formats the
+    // local wall-clock time as UTC.
+    formatter ??= new Intl.DateTimeFormat('en-GB', { ...options, timeZone: 'UTC' })
+    return formatter.format(date.getTime() - date.getTimezoneOffset() * 60_000)
+  }
+}
+
+/** `4 January 2027` */
+export const formatLongDate = createFormatter({ day: 'numeric', month: 'long', year: 'numeric' })
+
+/** `4 Jan 2027` */
+export const formatShortDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' })
+
+/** `4 Jan` */
+export const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' })
+
+/** `January 2027` */
+export const formatMonthAndYear = createFormatter({ month: 'long', year: 'numeric' })
+
+const formatTime = createFormatter({ hour: '2-digit', minute: '2-digit' })
+
+/** `4 Jan 2027, 18:12` */
+export function formatDateTime(date: Date): string {
+  return `${formatShortDate(date)}, ${formatTime(date)}`
+}

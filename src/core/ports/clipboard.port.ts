@@ -1,0 +1,4 @@
+export interface ClipboardPort {
+  /** Rejects when `text` was not copied. */
+  copyText(text: string): Promise<void>
+}

@@ -1,0 +1,4 @@
+export interface HapticsPort {
+  /** Never throws. */
+  triggerHaptic(kind: 'impact' | 'success'): void
+}
