@@ -1,0 +1,74 @@
+import { getRegistrableDomain } from '../address/address.model'
+import { MAX_ACCOUNT_IDENTIFIER_LENGTH } from '../cleanup/cleanup.schema'
+import { createCatalogTarget, createCustomTarget } from '../cleanup/cleanup.target'
+import type { CleanupTarget } from '../cleanup/cleanup.types'
+import { sortByName, sortByRisk } from '../company/company.model'
+import { findCompanyByHostname, type SearchIndex } from '../company/company.search'
+import type { Company, Contact } from '../company/company.types'
+import { findContactByHostname, type ContactIndex } from '../company/contact.search'
+import type { FoundAccount, Login } from './login.types'
+
+/** Returns one account per catalog company, highest risk first, then one per other site by name. */
+export function matchLogins(
+  logins: readonly Login[],
+  searchIndex: SearchIndex,
+  contactIndex: ContactIndex
+): FoundAccount[] {
+  const loginsByCompany = new Map<Company, Login[]>()
+  const loginsByDomain = new Map<string, Login[]>()
+  for (const login of logins) {
+    const company = findCompanyByHostname(searchIndex, login.hostname)
+    if (company) appendLogin(loginsByCompany, company, login)
+    else appendLogin(loginsByDomain, getRegistrableDomain(login.hostname), login)
+  }
+  return [
+    ...createCatalogAccounts(loginsByCompany),
+    ...createCustomAccounts(loginsByDomain, contactIndex),
+  ]
+}
+
+function appendLogin<Key>(loginsByKey: Map<Key, Login[]>, key: Key, login: Login): void {
+  const logins = loginsByKey.get(key)
+  if (logins) logins.push(login)
+  else loginsByKey.set(key, [login])
+}
+
+function createCatalogAccounts(loginsByCompany: Map<Company, Login[]>): FoundAccount[] {
+  return sortByRisk([...loginsByCompany.keys()]).map((company) =>
+    createAccount(createCatalogTarget(company), loginsByCompany.get(company)!, company)
+  )
+}
+
+function createCustomAccounts(
+  loginsByDomain: Map<string, Login[]>,
+  contactIndex: ContactIndex
+): FoundAccount[] {
+  const sites = Array.from(loginsByDomain, ([website, logins]) => {
+    const contact = findContact(contactIndex, logins)
+    return { name: contact?.name ?? website, website, email: contact?.privacyEmail ?? null, logins }
+  })
+  return sortByName(sites).map((site) => createAccount(createCustomTarget(site), site.logins))
+}
+
+function findContact(contactIndex: ContactIndex, logins: Login[]): Contact | undefined {
+  for (const { hostname } of logins) {
+    const contact = findContactByHostname(contactIndex, hostname)
+    if (contact) return contact
+  }
+  return undefined
+}
+
+function createAccount(target: CleanupTarget, logins: Login[], company?: Company): FoundAccount {
+  const usernames = [...new Set(logins.map(({ username }) => username))].filter(Boolean)
+  return { target: { ...target, accountIdentifier: joinUsernames(usernames) }, company, usernames }
+}
+
+/** Omits each username that would exceed `MAX_ACCOUNT_IDENTIFIER_LENGTH`. */
+function joinUsernames(usernames: string[]): string {
+  let identifier = ''
+  for (const username of usernames) {
+    const candidate = identifier === '' ? username : `${identifier}, ${username}`
+    if (candidate.length <= MAX_ACCOUNT_IDENTIFIER_LENGTH) identifier = candidate
+  }
+  return identifier
+}
