@@ -8,7 +8,9 @@ import { removeLegalForm } from './legal-forms'
 
 /** Returns one contact for each host that no company owns; Datarequests.org takes precedence. */
 export function buildContacts(catalog: Catalog, listings: DetailedListing[]): Contact[] {
-  const ownedHosts = new Set(listings.flatMap((listing) => listing.domains))
+  const ownedHosts = new Set(
+    listings.flatMap(({ domains, join }) => [...domains, ...join.evidenceHosts])
+  )
   const contacts = new Map<string, Contact>()
   for (const [domain, { name, email }] of [...catalog.contacts, ...catalog.mailboxes]) {
     const correctedName = catalog.contactCorrections.get(domain)
