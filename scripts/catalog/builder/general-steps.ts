@@ -24,7 +24,12 @@ function formatLetterStep(condition: string, route: DeletionRoute): string {
 function listLetterSteps(route: DeletionRoute, identifier: string): string[] {
   const composeSteps = ['Tap **Erasure request**.', `Add your name and ${identifier}.`]
   if (route.privacyEmail) {
-    return [...composeSteps, `Send the letter to ${route.privacyEmail}.`, CONFIRMATION_STEP]
+    return [
+      ...composeSteps,
+      `Send the letter to ${route.privacyEmail}.`,
+      `If the email bounces, look for a contact form on ${formatWebsite(route)}.`,
+      CONFIRMATION_STEP,
+    ]
   }
   return [
     ...composeSteps,
