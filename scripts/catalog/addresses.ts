@@ -1,11 +1,15 @@
 import { parse } from 'tldts'
 import { z } from 'zod'
 
+/** Reserved by RFC 2606, and therefore absent from the public suffix list. */
+const DOCUMENTATION_SUFFIX = 'example'
+
 /** Returns the lower-case host of a URL or host without `www.`, or null without a public suffix. */
 export function parseHost(address: string): string | null {
-  const { hostname, isIcann } = parse(address.trim().toLowerCase())
+  const { hostname, isIcann, publicSuffix } = parse(address.trim().toLowerCase())
   const host = hostname?.replace(/^www\./, '')
-  return isIcann && host?.includes('.') ? host : null
+  const hasValidSuffix = isIcann || publicSuffix === DOCUMENTATION_SUFFIX
+  return hasValidSuffix && host?.includes('.') ? host : null
 }
 
 /** Returns `host`, then each parent down to its registrable domain. */
