@@ -8,6 +8,8 @@ const CR_OR_EMPTY_LINES = /[\r\n]{2,}|\r/g
 const NON_LOGIN_TYPE = /note|card|identity/i
 /** KeePassXC exports deleted entries under this group. */
 const TRASH_GROUP = /(^|\/)Recycle Bin(\/|$)/i
+/** Chrome omits an empty last `note` cell; a trailing delimiter adds an unnamed column. */
+const OMITTABLE_COLUMN_NAMES = ['note', '']
 
 export function readCsvLogins(text: string): RawLogin[] {
   const normalizedText = text.replace(CR_OR_EMPTY_LINES, '\n')
@@ -30,11 +32,14 @@ export function readCsvLogins(text: string): RawLogin[] {
 }
 
 function parseRows(body: string, { names, delimiter }: CsvHeader): string[][] {
-  const csv = names.includes('loginname') ? convertBackslashEscapes(body) : body
-  const { data, errors } = Papa.parse<string[]>(csv, { delimiter, newline: '\n' })
+  // A KeePass export has backslash escapes unless another program has rewritten it.
+  const candidates = names.includes('loginname') ? [convertBackslashEscapes(body), body] : [body]
+  for (const candidate of candidates) {
+    const { data, errors } = Papa.parse<string[]>(candidate, { delimiter, newline: '\n' })
+    if (errors.length === 0) return data
+  }
   // After an unbalanced quote, no cell boundary is reliable.
-  if (errors.length > 0) throw new LoginExportError('damaged')
-  return data
+  throw new LoginExportError('damaged')
 }
 
 /** Converts the `\"` and `\\` of KeePass's "Login Name" format to RFC 4180. */
@@ -51,10 +56,10 @@ function getFirstValue(row: string[], columnIndexes: number[]): string {
   return ''
 }
 
-/** Chrome omits an empty trailing note. Any other cell count means that cells have shifted. */
+/** False when the cell count of `row` shows that its cells may have shifted or merged. */
 function isRowAligned(row: string[], { names, delimiter }: CsvHeader, username: string): boolean {
-  if (row.length === names.length) return true
-  const omitsOnlyNote = names.slice(row.length).join('') === 'note'
+  if (row.length >= names.length) return row.length === names.length
+  const omittedNames = names.slice(row.length)
   const hasMergedCells = username.includes(delimiter) || username.includes('"')
-  return omitsOnlyNote && !hasMergedCells
+  return !hasMergedCells && omittedNames.every((name) => OMITTABLE_COLUMN_NAMES.includes(name))
 }

@@ -3,7 +3,7 @@ import type { RawLogin } from './login.types'
 
 const JSON_START = /^\s*(\{|\[\s*[[\]{"])/
 const EXPORT_KEY = /"(encrypted|items|accounts|vaults)"\s*:/
-const PROTON_TRASHED_STATE = 2
+const PROTON_TRASHED_STATES: unknown[] = [2, '2']
 /** The `categoryUuid` of Login and Password items. */
 const ONE_PASSWORD_LOGIN_CATEGORIES: unknown[] = ['001', '005', undefined]
 
@@ -74,7 +74,7 @@ function readOnePasswordLogins(root: JsonObject): RawLogin[] {
 function readProtonLogins(vaultsById: JsonObject): RawLogin[] {
   return readObjects(Object.values(vaultsById))
     .flatMap((vault) => readObjects(vault.items))
-    .filter((item) => item.state !== PROTON_TRASHED_STATE)
+    .filter((item) => !PROTON_TRASHED_STATES.includes(item.state))
     .map((item) => {
       const content = readObject(readObject(item.data).content)
       return {

@@ -1,10 +1,5 @@
-import {
-  gzipSync,
-  unzipSync,
-  type UnzipFileFilter,
-  type UnzipFileInfo,
-  type Unzipped,
-} from 'fflate'
+import { unzipSync, type UnzipFileFilter, type UnzipFileInfo, type Unzipped } from 'fflate'
+import { computeCrc32 } from './login.checksum'
 import { LoginExportError } from './login.error'
 import { MAX_EXPORT_BYTES } from './login.types'
 
@@ -21,7 +16,6 @@ const MACOS_METADATA_PREFIX = '__MACOSX/'
 
 const CENTRAL_HEADER = { signature: 0x02014b50, flagsOffset: 8, crcOffset: 16, byteCount: 46 }
 const ENCRYPTED_FLAG = 0x1
-const GZIP_TRAILER_BYTE_COUNT = 8
 
 interface EntryHeader {
   isEncrypted: boolean
@@ -41,7 +35,7 @@ export function extractExportEntry(archive: Uint8Array): Uint8Array {
   // truncates the output there; an understated size therefore fails the checksum.
   let currentIndex = 0
   const content = unzipEntries(archive, () => currentIndex++ === entryIndex)[entry.name]
-  if (!content || computeCrc(content) !== crc) throw new LoginExportError('damaged')
+  if (!content || computeCrc32(content) !== crc) throw new LoginExportError('damaged')
   return content
 }
 
@@ -73,7 +67,7 @@ function findExportEntry(entries: UnzipFileInfo[]): UnzipFileInfo {
 
 /** Reads the central directory fields that fflate neither checks nor exposes. */
 function readEntryHeader(archive: Uint8Array, entryIndex: number, entryCount: number): EntryHeader {
-  const view = createView(archive)
+  const view = new DataView(archive.buffer, archive.byteOffset, archive.byteLength)
   let headerIndex = entryCount
   for (let offset = archive.length - CENTRAL_HEADER.byteCount; offset >= 0; offset--) {
     if (view.getUint32(offset, true) !== CENTRAL_HEADER.signature) continue
@@ -86,14 +80,4 @@ function readEntryHeader(archive: Uint8Array, entryIndex: number, entryCount: nu
     }
   }
   throw new LoginExportError('damaged')
-}
-
-/** fflate exports no CRC-32 function, but a gzip trailer starts with the same checksum. */
-function computeCrc(bytes: Uint8Array): number {
-  const gzip = gzipSync(bytes, { level: 0 })
-  return createView(gzip).getUint32(gzip.length - GZIP_TRAILER_BYTE_COUNT, true)
-}
-
-function createView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)
 }
