@@ -9,8 +9,7 @@ export type LoadResult =
 /** Writes are queued in order. A failed write stays queued until a later flush succeeds. */
 export interface RepositoryPort {
   loadData(): Promise<LoadResult>
-  saveItems(items: readonly CleanupItem[]): void
-  removeItems(companyIds: readonly string[]): void
+  saveItemChanges(savedItems: readonly CleanupItem[], removedCompanyIds: readonly string[]): void
   saveSettings(settings: Settings): void
   /** Removes the values that the last `loadData` could not parse. */
   removeCorruptValues(): void

@@ -5,7 +5,7 @@ import { DEFAULT_SETTINGS, settingsSchema } from '@/core/domain/settings/setting
 import type { LoadResult, RepositoryPort } from '@/core/ports/repository.port'
 import type { StoragePort } from '@/core/ports/storage.port'
 import { getItemKey, isCurrentKey, isNewerKey, SETTINGS_KEY } from './storage-keys'
-import { createWriteQueue } from './write-queue'
+import { createWriteQueue, type Write } from './write-queue'
 
 function parseStoredValue<Value>(schema: z.ZodType<Value>, json: string): Value | undefined {
   try {
@@ -48,10 +48,11 @@ export function createRepository(storage: StoragePort): RepositoryPort {
 
   return {
     loadData: () => readData().catch(() => ({ status: 'unreadable' })),
-    saveItems: (items) =>
-      enqueueWrites(items.map((item) => [getItemKey(item.companyId), JSON.stringify(item)])),
-    removeItems: (companyIds) =>
-      enqueueWrites(companyIds.map((companyId) => [getItemKey(companyId), null])),
+    saveItemChanges: (savedItems, removedCompanyIds) =>
+      enqueueWrites([
+        ...savedItems.map((item): Write => [getItemKey(item.companyId), JSON.stringify(item)]),
+        ...removedCompanyIds.map((companyId): Write => [getItemKey(companyId), null]),
+      ]),
     saveSettings: (settings) => enqueueWrites([[SETTINGS_KEY, JSON.stringify(settings)]]),
     removeCorruptValues: () => enqueueWrites(corruptKeys.map((key) => [key, null])),
     flushWrites,

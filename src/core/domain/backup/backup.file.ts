@@ -1,4 +1,5 @@
 import type { Checklist } from '../cleanup/cleanup.types'
+import { formatIsoDate } from '../date/date.format'
 import type { Settings } from '../settings/settings.schema'
 import {
   BACKUP_FORMAT,
@@ -18,6 +19,10 @@ export class BackupError extends Error {
     this.name = 'BackupError'
     this.code = code
   }
+}
+
+export function getBackupFileName(now: Date): string {
+  return `${BACKUP_FORMAT}-${formatIsoDate(now)}.json`
 }
 
 export function serializeBackup(checklist: Checklist, settings: Settings, now: Date): string {

@@ -36,7 +36,12 @@ function createEvent(entry: HistoryEntry): TimelineEvent {
 }
 
 /** Oldest first. */
-export function getTimeline({ createdAt, requestedAt, history }: CleanupItem): TimelineEvent[] {
+export function getTimeline({
+  createdAt,
+  requestedAt,
+  extendedAt,
+  history,
+}: CleanupItem): TimelineEvent[] {
   const events: TimelineEvent[] = [
     { type: 'added', at: createdAt, title: 'Added to cleanup' },
     ...history.map(createEvent),
@@ -44,6 +49,8 @@ export function getTimeline({ createdAt, requestedAt, history }: CleanupItem): T
   if (requestedAt !== null && !history.some((entry) => entry.at === requestedAt)) {
     events.push({ type: 'requested', at: requestedAt, title: 'Request made (date corrected)' })
   }
+  if (extendedAt !== null)
+    events.push({ type: 'response', at: extendedAt, title: 'Extension recorded' })
   return events.sort((left, right) => compareText(left.at, right.at))
 }
 

@@ -1,3 +1,8 @@
+/** Returns the instant whose UTC fields equal the local fields of `date`. */
+function shiftToUtc(date: Date): Date {
+  return new Date(date.getTime() - date.getTimezoneOffset() * 60_000)
+}
+
 /** The formatter is created on first use, because construction is slow on Hermes. */
 function createFormatter(options: Intl.DateTimeFormatOptions): (date: Date) => string {
   let formatter: Intl.DateTimeFormat | undefined
@@ -5,7 +10,7 @@ function createFormatter(options: Intl.DateTimeFormatOptions): (date: Date) => s
     // A cached formatter keeps its time zone when the device changes zone, so it formats the
     // local wall-clock time as UTC.
     formatter ??= new Intl.DateTimeFormat('en-GB', { ...options, timeZone: 'UTC' })
-    return formatter.format(date.getTime() - date.getTimezoneOffset() * 60_000)
+    return formatter.format(shiftToUtc(date))
   }
 }
 
@@ -26,4 +31,9 @@ const formatTime = createFormatter({ hour: '2-digit', minute: '2-digit' })
 /** `4 Jan 2027, 18:12` */
 export function formatDateTime(date: Date): string {
   return `${formatShortDate(date)}, ${formatTime(date)}`
+}
+
+/** `2027-01-04`, in local time. */
+export function formatIsoDate(date: Date): string {
+  return shiftToUtc(date).toISOString().slice(0, 10)
 }

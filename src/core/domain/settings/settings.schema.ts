@@ -2,6 +2,7 @@ import * as z from 'zod'
 import { LAWS } from '../request/request.types'
 
 export const FOLLOW_UP_DAY_OPTIONS = [7, 14, 30, 45] as const
+export const MIN_COMPARE_COUNT = 2
 export const MAX_COMPARE_COUNT = 3
 export const MAX_USER_NAME_LENGTH = 255
 

@@ -1,0 +1,62 @@
+import { Badge } from '@rneui/themed'
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { isScoreEstimated } from '@/core/domain/company/company.model'
+import { getRiskBand } from '@/core/domain/company/company.score'
+import type { Company } from '@/core/domain/company/company.types'
+import { RISK_BAND_PRESENTATION } from '../../format/presentation'
+import { radius, spacing, useTheme } from '../../theme'
+import { AppText } from '../AppText'
+
+/** A badge shares its row with a name, so it scales less than body text. */
+const MAX_FONT_SCALE = 1.3
+
+export function ScoreBadge({ company }: { company: Company }): ReactElement {
+  const { colors } = useTheme()
+  const { label, tone } = RISK_BAND_PRESENTATION[getRiskBand(company.riskScore)]
+  const isEstimated = isScoreEstimated(company)
+  const textProps = { color: tone, maxFontSizeMultiplier: MAX_FONT_SCALE }
+  return (
+    <Badge
+      value={
+        <>
+          <AppText variant="bodyStrong" isNumeric style={styles.score} {...textProps}>
+            {company.riskScore}
+          </AppText>
+          <AppText variant="small" {...textProps}>
+            {label}
+          </AppText>
+          {isEstimated && (
+            <AppText variant="small" {...textProps} color="neutral">
+              estimated
+            </AppText>
+          )}
+        </>
+      }
+      badgeStyle={[
+        styles.badge,
+        isEstimated
+          ? [styles.estimated, { borderColor: colors[tone] }]
+          : { backgroundColor: colors[`${tone}Tint`] },
+      ]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    height: 'auto',
+    minWidth: 70,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 5,
+    borderRadius: radius.control,
+    borderWidth: 0,
+  },
+  estimated: {
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    backgroundColor: 'transparent',
+  },
+  score: { lineHeight: 19 },
+})

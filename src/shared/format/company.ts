@@ -1,0 +1,33 @@
+import { isScoreEstimated } from '@/core/domain/company/company.model'
+import { getRiskBand } from '@/core/domain/company/company.score'
+import type { Category, Company } from '@/core/domain/company/company.types'
+import { DIFFICULTY_PRESENTATION, RISK_BAND_PRESENTATION } from './presentation'
+
+const CATEGORY_PLURALS: Partial<Record<Category, string>> = {
+  'AI tools': 'AI tools',
+  'Data broker': 'data brokers',
+  'Developer tools': 'developer tools',
+  'Design & photos': 'design and photo sites',
+  'Devices & telecom': 'device and telecom companies',
+  'News & books': 'news and book sites',
+  Jobs: 'job sites',
+  Events: 'event sites',
+  Other: 'companies in the catalog',
+}
+
+export function formatEstimateNote({ category }: Company): string {
+  const plural = CATEGORY_PLURALS[category] ?? `${category.toLowerCase()} sites`
+  return `Typical for ${plural}. We have no policy on file.`
+}
+
+/** The screen-reader text for a score. */
+export function formatScoreLabel(company: Company): string {
+  const band = RISK_BAND_PRESENTATION[getRiskBand(company.riskScore)].label
+  return `${isScoreEstimated(company) ? 'estimated risk' : 'risk'} ${company.riskScore}, ${band}`
+}
+
+/** The screen-reader text for a company's row. */
+export function formatCompanyLabel(company: Company): string {
+  const difficulty = DIFFICULTY_PRESENTATION[company.difficulty].label
+  return `${company.name}, ${company.category}, ${difficulty} to leave, ${formatScoreLabel(company)}`
+}

@@ -1,0 +1,4 @@
+export type { ColorName, Tone } from './colors'
+export { layout } from './layout'
+export { fontFamilies, radius, sizes, spacing, textVariants, type TextVariant } from './tokens'
+export { createStylesHook, useTheme } from './useTheme'

@@ -1,0 +1,27 @@
+import { StyleSheet, useColorScheme } from 'react-native'
+import { darkColors, lightColors, type Colors } from './colors'
+
+export interface Theme {
+  mode: 'light' | 'dark'
+  colors: Colors
+}
+
+const LIGHT_THEME: Theme = { mode: 'light', colors: lightColors }
+const DARK_THEME: Theme = { mode: 'dark', colors: darkColors }
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME
+}
+
+/** Returns a hook that selects the light or dark result of `defineStyles`. */
+export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  defineStyles: (colors: Colors) => Styles
+): () => Styles {
+  const stylesByMode = {
+    light: StyleSheet.create(defineStyles(lightColors)),
+    dark: StyleSheet.create(defineStyles(darkColors)),
+  }
+  return function useStyles() {
+    return stylesByMode[useTheme().mode]
+  }
+}
