@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react'
+import { CatalogScreen } from '@/features/catalog/CatalogScreen'
+import { ScreenErrorBoundary } from '@/shared/layout/ScreenErrorBoundary'
+
+export default function CatalogRoute(): ReactElement {
+  return (
+    <ScreenErrorBoundary>
+      <CatalogScreen />
+    </ScreenErrorBoundary>
+  )
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import type { SortOrder } from '@/core/domain/company/company.model'
+import { AppText } from '@/shared/components/AppText'
+import { TextButton } from '@/shared/components/TextButton'
+import { formatCount } from '@/shared/format/number'
+import { useAppStore } from '@/shared/providers/AppContext'
+import { layout } from '@/shared/theme'
+
+const SORT_LABELS: Record<SortOrder, string> = { risk: 'Highest risk', name: 'Name A–Z' }
+
+export function ResultSummary({ companyCount }: { companyCount: number }): ReactElement {
+  const { sortOrder, setSortOrder } = useAppStore('search', (state) => state)
+  const otherSortOrder = sortOrder === 'risk' ? 'name' : 'risk'
+  return (
+    <View style={[layout.splitRow, layout.gutter]}>
+      <AppText aria-live="polite" variant="caption" color="neutral">
+        {formatCount(companyCount, 'company', 'companies')}
+      </AppText>
+      <TextButton
+        icon="swap-vertical"
+        label={SORT_LABELS[sortOrder]}
+        accessibilityLabel={`Sorted by ${SORT_LABELS[sortOrder]}. Change to ${SORT_LABELS[otherSortOrder]}`}
+        onPress={() => setSortOrder(otherSortOrder)}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react'
+import { recordResponse } from '@/core/domain/cleanup/cleanup.request'
+import { canFileComplaint } from '@/core/domain/cleanup/cleanup.status'
+import type { CleanupItem, CompanyResponse } from '@/core/domain/cleanup/cleanup.types'
+import { MenuRow } from '@/shared/components/MenuRow'
+import { Section } from '@/shared/components/Section'
+import { useChecklistActions } from '@/shared/hooks/useChecklistActions'
+import { openComposer } from '@/shared/navigation'
+import { useAppStore } from '@/shared/providers/AppContext'
+
+export function FollowUpSection({ item }: { item: CleanupItem }): ReactElement {
+  const today = useAppStore('clock', (state) => state.today)
+  const updateItem = useAppStore('checklist', (state) => state.updateItem)
+  const { reportChange } = useChecklistActions()
+  const { companyId } = item
+
+  function answerResponse(response: CompanyResponse): void {
+    const result = updateItem(companyId, (currentItem, { now }) =>
+      recordResponse(currentItem, response, now)
+    )
+    reportChange(result, 'Their answer was added to history')
+    openComposer(companyId, response)
+  }
+
+  return (
+    <Section title="What happened?">
+      <MenuRow
+        icon="hourglass-outline"
+        label="No reply"
+        onPress={() => openComposer(companyId, 'no-reply')}
+      />
+      <MenuRow
+        icon="close-circle-outline"
+        label="They refused"
+        onPress={() => answerResponse('refused')}
+      />
+      <MenuRow
+        icon="id-card-outline"
+        label="They asked for ID"
+        onPress={() => answerResponse('id-requested')}
+      />
+      <MenuRow
+        icon="at-outline"
+        label="The address was wrong"
+        onPress={() => openComposer(companyId)}
+      />
+      {canFileComplaint(item, today) && (
+        <MenuRow
+          icon="flag-outline"
+          label="File a complaint"
+          onPress={() => openComposer(companyId, 'complaint')}
+        />
+      )}
+    </Section>
+  )
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import {
+  formatTimelineText,
+  getTimeline,
+  type TimelineEvent,
+} from '@/core/domain/cleanup/cleanup.timeline'
+import type { CleanupItem } from '@/core/domain/cleanup/cleanup.types'
+import { formatDateTime } from '@/core/domain/date/date.format'
+import { AppText } from '@/shared/components/AppText'
+import { Icon, type IconName } from '@/shared/components/Icon'
+import { StepRow } from '@/shared/components/NumberedSteps'
+import { Section } from '@/shared/components/Section'
+import { TextButton } from '@/shared/components/TextButton'
+import { useSystemActions } from '@/shared/hooks/useSystemActions'
+
+const EVENT_ICONS: Record<TimelineEvent['type'], IconName> = {
+  added: 'add',
+  requested: 'paper-plane',
+  deleted: 'checkmark',
+  reopened: 'arrow-undo',
+  letter: 'mail',
+  response: 'chatbubble',
+  'restored-notes': 'document-text',
+}
+
+export function HistorySection({ item }: { item: CleanupItem }): ReactElement {
+  const { shareText } = useSystemActions()
+  const events = getTimeline(item).reverse()
+  return (
+    <Section
+      title="History"
+      accessory={
+        <TextButton
+          icon="share-outline"
+          label="Share"
+          accessibilityLabel="Share timeline"
+          onPress={() => shareText(formatTimelineText(item))}
+        />
+      }
+    >
+      <View role="list">
+        {events.map(({ type, at, title, detail }, index) => (
+          <StepRow
+            key={index}
+            isLast={index === events.length - 1}
+            marker={<Icon name={EVENT_ICONS[type]} size={14} />}
+          >
+            <AppText variant="bodyStrong">{title}</AppText>
+            {detail !== undefined && (
+              <AppText variant="caption" color="neutral" selectable>
+                {detail}
+              </AppText>
+            )}
+            <AppText variant="caption" color="neutral">
+              {formatDateTime(new Date(at))}
+            </AppText>
+          </StepRow>
+        ))}
+      </View>
+    </Section>
+  )
+}

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react'
+import { correctRequestDay } from '@/core/domain/cleanup/cleanup.request'
+import type { CleanupItem } from '@/core/domain/cleanup/cleanup.types'
+import { countDaysBetween } from '@/core/domain/date/date.calendar'
+import type { Law } from '@/core/domain/request/request.types'
+import { AppText } from '@/shared/components/AppText'
+import { SwitchRow } from '@/shared/components/FieldRow'
+import { InlineError } from '@/shared/components/InlineError'
+import { Section } from '@/shared/components/Section'
+import { SegmentedControl } from '@/shared/components/SegmentedControl'
+import { LAW_OPTIONS } from '@/shared/format/presentation'
+import { useAppStore } from '@/shared/providers/AppContext'
+import { spacing } from '@/shared/theme'
+import { DateRow } from './DateRow'
+
+const OPTIONAL_LAW_OPTIONS = [...LAW_OPTIONS, { value: null, label: 'No law' }]
+
+const DEADLINE_NOTES: Record<Law | 'none', string> = {
+  gdpr: 'A company has one month, or three if it told you that it needs more time. A public holiday or an identity check can add days.',
+  ccpa: 'A business has 45 days, or 90 if it told you that it needs more time.',
+  none: 'A request that names no law has no deadline here.',
+}
+
+export function RequestSection({ item }: { item: CleanupItem }): ReactElement {
+  const updateItem = useAppStore('checklist', (state) => state.updateItem)
+  const [rejectedDay, setRejectedDay] = useState<Date | null>(null)
+  const { companyId, requestedAt } = item
+
+  function selectRequestDay(day: Date): void {
+    const isInFuture = countDaysBetween(new Date(), day) > 0
+    setRejectedDay(isInFuture ? day : null)
+    if (!isInFuture)
+      updateItem(companyId, (currentItem, { now }) => correctRequestDay(currentItem, day, now))
+  }
+
+  function selectLaw(law: Law | null): void {
+    updateItem(companyId, (currentItem) => ({ ...currentItem, law }))
+  }
+
+  function setExtended(isExtended: boolean): void {
+    updateItem(companyId, (currentItem, { now }) => ({
+      ...currentItem,
+      extendedAt: isExtended ? now.toISOString() : null,
+    }))
+  }
+
+  return (
+    <Section title="Request">
+      <DateRow
+        icon="calendar-outline"
+        label="Requested on"
+        date={rejectedDay ?? (requestedAt === null ? null : new Date(requestedAt))}
+        onSelect={selectRequestDay}
+      />
+      {rejectedDay && (
+        <InlineError message="The request date can't be in the future. It wasn't changed." />
+      )}
+      <SegmentedControl
+        label="Requested under"
+        options={OPTIONAL_LAW_OPTIONS}
+        value={item.law}
+        onChange={selectLaw}
+      />
+      {item.law !== null && (
+        <SwitchRow
+          icon="time-outline"
+          label="Deadline extended"
+          value={item.extendedAt !== null}
+          onChange={setExtended}
+        />
+      )}
+      <AppText variant="caption" color="neutral" style={{ paddingTop: spacing.sm }}>
+        {DEADLINE_NOTES[item.law ?? 'none']}
+      </AppText>
+    </Section>
+  )
+}

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import type { CleanupItem } from '@/core/domain/cleanup/cleanup.types'
+import { AppText } from '@/shared/components/AppText'
+import { Button, ButtonRow } from '@/shared/components/Button'
+import { CompanyTitle } from '@/shared/components/company/CompanyTitle'
+import { DeletionGuide, DeletionPageButton } from '@/shared/components/company/DeletionGuide'
+import { ScoreBadge } from '@/shared/components/company/ScoreBadge'
+import { MenuRow } from '@/shared/components/MenuRow'
+import { ProgressBar } from '@/shared/components/ProgressBar'
+import { ReminderNotice } from '@/shared/components/ReminderNotice'
+import { Section } from '@/shared/components/Section'
+import { formatNumber } from '@/shared/format/number'
+import { useChecklistActions } from '@/shared/hooks/useChecklistActions'
+import { StackHeader } from '@/shared/layout/Headers'
+import { ScrollScreen } from '@/shared/layout/ScrollScreen'
+import { openComposer } from '@/shared/navigation'
+import { useServices } from '@/shared/providers/AppContext'
+import { layout } from '@/shared/theme'
+
+interface Props {
+  item: CleanupItem
+  completedCount: number
+  totalCount: number
+  onSkip: () => void
+}
+
+export function GuidedItem({ item, completedCount, totalCount, onSkip }: Props): ReactElement {
+  const company = useServices().catalog.findCompany(item.companyId)
+  const { moveItem } = useChecklistActions()
+  const requestProps = {
+    label: 'Erasure request',
+    icon: 'mail-outline',
+    onPress: () => openComposer(item.companyId),
+  } as const
+
+  const footer = (
+    <>
+      {company?.deletionUrl ? (
+        <DeletionPageButton company={company} />
+      ) : (
+        <Button {...requestProps} />
+      )}
+      <ButtonRow>
+        <Button label="Skip" variant="secondary" isCompact onPress={onSkip} />
+        <Button
+          label="Requested"
+          icon="paper-plane-outline"
+          variant="secondary"
+          isCompact
+          onPress={() => moveItem(item, 'requested')}
+        />
+        <Button
+          label="Deleted"
+          icon="checkmark"
+          variant="secondary"
+          isCompact
+          onPress={() => moveItem(item, 'deleted')}
+        />
+      </ButtonRow>
+    </>
+  )
+
+  return (
+    <ScrollScreen
+      header={
+        <StackHeader title={`${formatNumber(completedCount + 1)} of ${formatNumber(totalCount)}`} />
+      }
+      footer={footer}
+    >
+      <ProgressBar fraction={(completedCount + 1) / totalCount} />
+      <ReminderNotice />
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <CompanyTitle
+            companyId={item.companyId}
+            name={item.companyName}
+            caption={item.accountIdentifier || (item.companyDomain ?? 'Not in the catalog')}
+          />
+        </View>
+        {company && <ScoreBadge company={company} />}
+      </View>
+      {company ? (
+        <DeletionGuide company={company} />
+      ) : (
+        <Section title="How to leave" hasDivider>
+          <AppText color="neutral">
+            We have no guide for this company. Look for a delete option in its account settings, or
+            send an erasure request.
+          </AppText>
+        </Section>
+      )}
+      {company?.deletionUrl ? <MenuRow {...requestProps} /> : null}
+    </ScrollScreen>
+  )
+}
