@@ -24,7 +24,13 @@ export function findByHostname<Value>(
   valuesByHostname: ReadonlyMap<string, Value>,
   hostname: string
 ): Value | undefined {
-  const value = valuesByHostname.get(hostname)
-  if (value !== undefined || hostname === getRegistrableDomain(hostname)) return value
-  return findByHostname(valuesByHostname, hostname.slice(hostname.indexOf('.') + 1))
+  let candidate = hostname
+  while (!valuesByHostname.has(candidate)) {
+    const dotIndex = candidate.indexOf('.')
+    if (dotIndex === -1) return undefined
+    candidate = candidate.slice(dotIndex + 1)
+  }
+  const isSameSite =
+    candidate === hostname || candidate.length >= getRegistrableDomain(hostname).length
+  return isSameSite ? valuesByHostname.get(candidate) : undefined
 }

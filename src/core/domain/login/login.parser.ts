@@ -1,10 +1,10 @@
 import { MAX_ACCOUNT_IDENTIFIER_LENGTH } from '../cleanup/cleanup.schema'
-import { readCsvLogins } from './login.csv'
+import { readCsvLogins } from './login.csv-reader'
 import { LoginExportError } from './login.error'
-import { isJsonText, readJsonLogins } from './login.json'
+import { isJsonText, readJsonLogins } from './login.json-reader'
 import { MAX_EXPORT_BYTES, type Login, type RawLogin } from './login.types'
 import { parseWebsiteHostname } from './login.url'
-import { extractExportEntry } from './login.zip'
+import { extractExportEntry } from './login.zip-reader'
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04]
 const KDBX_SIGNATURE = [0x03, 0xd9, 0xa2, 0x9a]
