@@ -41,6 +41,9 @@ function correctDomains(
 function createServiceListing(id: string, service: Service, profile: Profile): Listing {
   const url = service.url ?? null
   const hasDeletionPage = url !== null && (profile.hasDeletionPage ?? !isSiteRoot(url))
+  // A URL that the profile rejects can belong to another company, so no guide links it.
+  const isUrlRejected = profile.hasDeletionPage === false
+  const { privacyEmail = service.email } = profile
   return {
     id,
     location: formatLocation('profiles', id),
@@ -50,8 +53,8 @@ function createServiceListing(id: string, service: Service, profile: Profile): L
     difficulty: service.difficulty,
     isPopular: profile.isPopular ?? false,
     deletionUrl: hasDeletionPage ? url : null,
-    websiteUrl: url,
-    deletionEmail: profile.privacyEmail ?? service.email ?? null,
+    websiteUrl: isUrlRejected ? null : url,
+    deletionEmail: privacyEmail ?? null,
     registryEmail: null,
     registrations: [],
     profile,

@@ -29,7 +29,8 @@ export const profileSchema = identityCorrectionSchema.extend({
   category: z.enum(CATEGORIES),
   /** Overrides the default: the service's URL is https and not a site root. */
   hasDeletionPage: z.boolean().optional(),
-  privacyEmail: emailField.optional(),
+  /** Overrides the service's address; null discards it. */
+  privacyEmail: emailField.nullable().optional(),
   parentAccount: textField.optional(),
   difficultyNotes: markupField.optional(),
   warnings: z.array(markupField).min(1).optional(),
