@@ -12,7 +12,7 @@ body {
   position: relative;
   display: flex;
   width: 100%;
-  max-width: 430px;
+  max-width: 390px;
   overflow: hidden;
   isolation: isolate;
 }

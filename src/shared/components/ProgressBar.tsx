@@ -53,7 +53,8 @@ function BarFill({
   opacity: number
 }): ReactElement {
   const animatedWidth = useAnimatedNumber(width)
-  const animatedProps = useAnimatedProps(() => ({ width: animatedWidth.get() }))
+  // The easing can undershoot on its first frame, and SVG rejects a negative width.
+  const animatedProps = useAnimatedProps(() => ({ width: Math.max(0, animatedWidth.get()) }))
   return (
     <AnimatedRect
       animatedProps={animatedProps}

@@ -18,7 +18,7 @@ interface Props {
 }
 
 function formatParentWarning(parentAccount: string): string {
-  return `Deleting closes your whole ${parentAccount} account.`
+  return `Deleting can close your whole ${parentAccount} account.`
 }
 
 export function DeletionGuide({ company }: Props): ReactElement {
