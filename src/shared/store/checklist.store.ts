@@ -59,11 +59,12 @@ export function createChecklistStore({
     function revertItems(items: CleanupItem[], previousChecklist: Checklist): void {
       const revertedItems: CleanupItem[] = []
       const addedCompanyIds: string[] = []
-      for (const { id, companyId } of items) {
+      for (const changedItem of items) {
+        const { id, companyId } = changedItem
         const currentItem = get().checklist.get(companyId)
         if (currentItem?.id !== id) continue
         const previousItem = previousChecklist.get(companyId)
-        if (previousItem) revertedItems.push(revertItem(currentItem, previousItem))
+        if (previousItem) revertedItems.push(revertItem(currentItem, previousItem, changedItem))
         else addedCompanyIds.push(companyId)
       }
       commitChanges(revertedItems, addedCompanyIds)

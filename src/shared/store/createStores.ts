@@ -39,6 +39,7 @@ export function createStores(
   })
   const storage = createStorageStore({
     repository,
+    getSettings: () => settings.getState().settings,
     onItemsLoaded(items) {
       checklist.setState({ checklist: new Map(items.map((item) => [item.companyId, item])) })
     },

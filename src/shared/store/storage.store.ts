@@ -18,12 +18,14 @@ export interface StorageState {
 
 interface Dependencies {
   repository: RepositoryPort
+  getSettings: () => Settings
   onItemsLoaded: (items: CleanupItem[]) => void
   onSettingsLoaded: (settings: Settings) => void
 }
 
 export function createStorageStore({
   repository,
+  getSettings,
   onItemsLoaded,
   onSettingsLoaded,
 }: Dependencies): StoreApi<StorageState> {
@@ -50,6 +52,7 @@ export function createStorageStore({
       const { status, readableItems } = get()
       if (status !== 'corrupt') return
       repository.removeCorruptValues()
+      repository.saveSettings(getSettings())
       if (choice === 'keep-readable') onItemsLoaded(readableItems)
       else
         repository.saveItemChanges(

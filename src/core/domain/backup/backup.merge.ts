@@ -1,4 +1,5 @@
 import { MAX_NOTES_LENGTH } from '../cleanup/cleanup.schema'
+import { isClockStart } from '../cleanup/cleanup.status'
 import type { Checklist, CleanupItem, HistoryEntry } from '../cleanup/cleanup.types'
 import { DEFAULT_SETTINGS, type Settings } from '../settings/settings.schema'
 import { compareText } from '../text/text.fold'
@@ -49,7 +50,7 @@ function mergeItems(localItem: CleanupItem, backupItem: CleanupItem): CleanupIte
   const backupHistory = areNotesTooLong ? [notesEntry, ...backupItem.history] : backupItem.history
 
   const mergedItem: CleanupItem = {
-    ...(hasLaterProgress(backupItem, localItem) ? backupItem : localItem),
+    ...mergeProgress(localItem, backupItem),
     id: localItem.id,
     createdAt:
       backupItem.createdAt < localItem.createdAt ? backupItem.createdAt : localItem.createdAt,
@@ -67,15 +68,26 @@ function joinNotes(localNotes: string, backupNotes: string): string {
   return backupNotes.includes(localNotes) ? backupNotes : `${localNotes}\n\n${backupNotes}`
 }
 
-/** Compares the last state change, then the last letter. */
-function hasLaterProgress(item: CleanupItem, otherItem: CleanupItem): boolean {
-  const compareLastEntries = (type: HistoryEntry['type']): number =>
-    compareText(getLastEntryTime(item, type), getLastEntryTime(otherItem, type))
-  return (compareLastEntries('state') || compareLastEntries('letter')) > 0
-}
+/** The later state change supplies the state, and the later request supplies the legal clock. */
+function mergeProgress(localItem: CleanupItem, backupItem: CleanupItem): CleanupItem {
+  function findLaterItem(isRelevant: (entry: HistoryEntry) => boolean): CleanupItem | undefined {
+    const localTime = localItem.history.filter(isRelevant).at(-1)?.at ?? ''
+    const backupTime = backupItem.history.filter(isRelevant).at(-1)?.at ?? ''
+    if (localTime === backupTime) return undefined
+    return localTime > backupTime ? localItem : backupItem
+  }
 
-function getLastEntryTime(item: CleanupItem, type: HistoryEntry['type']): string {
-  return item.history.filter((entry) => entry.type === type).at(-1)?.at ?? ''
+  const laterRequestItem = findLaterItem(isClockStart)
+  const stateItem = findLaterItem(({ type }) => type === 'state') ?? laterRequestItem ?? localItem
+  const clockItem = laterRequestItem ?? (localItem.requestedAt === null ? backupItem : localItem)
+  return {
+    ...stateItem,
+    law: clockItem.law,
+    requestedAt: clockItem.requestedAt,
+    extendedAt: laterRequestItem
+      ? laterRequestItem.extendedAt
+      : (localItem.extendedAt ?? backupItem.extendedAt),
+  }
 }
 
 function mergeHistories(

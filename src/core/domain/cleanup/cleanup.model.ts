@@ -73,8 +73,19 @@ export function setReminderDay(item: CleanupItem, day: Date | null): CleanupItem
   return { ...item, reminderAt: reminder?.toISOString() ?? null }
 }
 
-/** Restores `previousItem`, and keeps any text that the user has typed since. */
-export function revertItem(item: CleanupItem, previousItem: CleanupItem): CleanupItem {
-  const { notes, accountIdentifier, recipientEmail } = item
-  return { ...previousItem, notes, accountIdentifier, recipientEmail }
+/** Restores `previousItem`, and keeps any text that the user has typed since `changedItem`. */
+export function revertItem(
+  item: CleanupItem,
+  previousItem: CleanupItem,
+  changedItem: CleanupItem
+): CleanupItem {
+  function getText<Key extends keyof CleanupItem>(key: Key): CleanupItem[Key] {
+    return item[key] === changedItem[key] ? previousItem[key] : item[key]
+  }
+  return {
+    ...previousItem,
+    notes: getText('notes'),
+    accountIdentifier: getText('accountIdentifier'),
+    recipientEmail: getText('recipientEmail'),
+  }
 }

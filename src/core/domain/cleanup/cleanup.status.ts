@@ -19,8 +19,13 @@ export function getErasureLetters(item: CleanupItem): LetterEntry[] {
     .filter((letter) => letter.kind === 'erasure')
 }
 
-export function getEntriesSinceRequest({ history, requestedAt }: CleanupItem): HistoryEntry[] {
-  return requestedAt === null ? [] : history.filter((entry) => entry.at >= requestedAt)
+export function isClockStart(entry: HistoryEntry): boolean {
+  return entry.type === 'letter' && entry.startsClock
+}
+
+/** Returns the entries after the letter that last started the clock, or all when there is none. */
+export function getEntriesSinceRequest({ history }: CleanupItem): HistoryEntry[] {
+  return history.slice(history.map(isClockStart).lastIndexOf(true) + 1)
 }
 
 export function isRefused(item: CleanupItem): boolean {

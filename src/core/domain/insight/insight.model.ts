@@ -17,6 +17,7 @@ export interface DataTypeShare {
 export interface DifficultyShare {
   difficulty: Difficulty
   companyCount: number
+  /** With one decimal, so that the shares visibly add up to `hardToLeavePercent`. */
   percent: number
 }
 
@@ -62,7 +63,7 @@ export function computeInsights(
     difficultyShares: DIFFICULTIES.map((difficulty) => ({
       difficulty,
       companyCount: getDifficultyCount(difficulty),
-      percent: getPercent(getDifficultyCount(difficulty)),
+      percent: getPercent(10 * getDifficultyCount(difficulty)) / 10,
     })),
     hardToLeavePercent: getPercent(getDifficultyCount('hard') + getDifficultyCount('impossible')),
   }

@@ -6,6 +6,7 @@ import {
   isRefused,
 } from '../cleanup/cleanup.status'
 import type { CleanupItem, HistoryEntry } from '../cleanup/cleanup.types'
+import { countDaysBetween } from '../date/date.calendar'
 import { formatLongDate } from '../date/date.format'
 import type { LetterKind } from './request.types'
 
@@ -41,8 +42,7 @@ export function formatComplaintTimeline(item: CleanupItem, today: Date): string 
     .at(-1)
   const recipientClause = request?.recipient ? ` to ${request.recipient}` : ''
   const events = getEntriesSinceRequest(item).flatMap((entry) => {
-    const isRequest = entry.type === 'letter' && entry.startsClock
-    const sentence = isRequest ? null : formatEntrySentence(entry)
+    const sentence = formatEntrySentence(entry)
     return sentence === null ? [] : [{ date: new Date(entry.at), sentence }]
   })
   events.unshift({
@@ -58,7 +58,7 @@ export function formatComplaintTimeline(item: CleanupItem, today: Date): string 
     events.push({ date: deadline, sentence: 'The response was due.' })
   }
   return events
-    .sort((left, right) => left.date.getTime() - right.date.getTime())
+    .sort((left, right) => countDaysBetween(right.date, left.date))
     .map(({ date, sentence }) => `- ${formatLongDate(date)}: ${sentence}`)
     .join('\n')
 }
