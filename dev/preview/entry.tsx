@@ -3,9 +3,9 @@ import type { ReactElement } from 'react'
 import { createApp } from '@/createApp'
 import { loadSample, SAMPLE_NAMES, type SampleName } from '../samples/load-sample'
 import { DatePickerStandIn } from './DatePickerStandIn'
-import './preview.css'
 import { standIns } from './stand-ins'
 import { localStoragePort } from './storage.stand-in'
+import { suppressDragClicks } from './suppress-drag-clicks'
 import { SystemPanel } from './SystemPanel'
 
 const url = new URL(window.location.href)
@@ -31,5 +31,6 @@ function Preview(): ReactElement {
   )
 }
 
+suppressDragClicks()
 if (requestedSample) void restartWithSample(requestedSample)
 else registerRootComponent(Preview)

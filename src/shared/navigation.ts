@@ -20,10 +20,9 @@ export function openAddCompany(prefill: Partial<CustomCompanyForm> = {}): void {
   router.navigate({ pathname: '/add-company', params: prefill })
 }
 
-/** Closes every stacked screen and shows the tab. */
-export function openTab(pathname: '/' | '/cleanup'): void {
-  if (router.canDismiss()) router.dismissTo(pathname)
-  else router.navigate(pathname)
+/** Closes every stacked screen and shows the tab. From a tab, use `router.navigate`. */
+export function returnToTab(pathname: '/' | '/cleanup'): void {
+  router.dismissTo(pathname)
 }
 
 export function closeScreen(): void {

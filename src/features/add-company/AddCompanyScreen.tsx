@@ -8,11 +8,19 @@ import { DiscardGuard } from '@/shared/components/DiscardGuard'
 import { LITERAL_INPUT_PROPS, TextField } from '@/shared/components/TextField'
 import { StackHeader } from '@/shared/layout/Headers'
 import { ScrollScreen } from '@/shared/layout/ScrollScreen'
+import { CatalogMatches } from './components/CatalogMatches'
 import { useCustomCompanyForm } from './hooks/useCustomCompanyForm'
 
 export function AddCompanyScreen(): ReactElement {
-  const { form, errors, hasUnsavedText, changeForm, prefillFromWebsite, submitForm } =
-    useCustomCompanyForm()
+  const {
+    form,
+    errors,
+    hasUnsavedText,
+    changeForm,
+    prefillFromWebsite,
+    openCatalogCompany,
+    submitForm,
+  } = useCustomCompanyForm()
 
   return (
     <ScrollScreen
@@ -33,7 +41,10 @@ export function AddCompanyScreen(): ReactElement {
           onChangeText={(name) => changeForm({ name })}
         />
         {form.email === '' && form.website === '' && (
-          <ContactMatches query={form.name} onSelect={changeForm} />
+          <>
+            <CatalogMatches query={form.name} onSelect={openCatalogCompany} />
+            <ContactMatches query={form.name} onSelect={changeForm} />
+          </>
         )}
         <TextField
           {...LITERAL_INPUT_PROPS}

@@ -60,15 +60,11 @@ export function CleanupItemScreen(): ReactElement | null {
           onPress={() => openCompany(company.id)}
         />
       )}
-      {item.state === 'requested' && (
-        <>
-          <FollowUpSection item={item} />
-          <RequestSection item={item} />
-        </>
-      )}
+      {item.state === 'requested' && <FollowUpSection item={item} />}
       <HistorySection item={item} />
       {item.state !== 'deleted' && <ReminderSection item={item} />}
       <NotesSection item={item} />
+      {item.state === 'requested' && <RequestSection item={item} />}
       {removal === 'confirming' && (
         <RemoveItemSheet item={item} onRemoved={leaveScreen} onClose={() => setRemoval('none')} />
       )}

@@ -10,13 +10,13 @@ import { useCleanupSections } from '@/shared/hooks/useCleanupSections'
 import { TabHeader } from '@/shared/layout/Headers'
 import { ScreenLayout } from '@/shared/layout/ScreenLayout'
 import { ScrollContent } from '@/shared/layout/ScrollScreen'
-import { openAddCompany, openTab } from '@/shared/navigation'
+import { openAddCompany } from '@/shared/navigation'
 import { useAppStore } from '@/shared/providers/AppContext'
 import { CleanupList } from './components/CleanupList'
 import { ProgressCard } from './components/ProgressCard'
 
 const openFindAccounts = (): void => router.navigate('/find-accounts')
-const openCatalog = (): void => openTab('/')
+const openCatalog = (): void => router.navigate('/')
 
 const ADD_OPTIONS = [
   {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { MIN_COMPARE_COUNT } from '@/core/domain/settings/settings.schema'
@@ -6,7 +6,7 @@ import { useComparedCompanies, useToggleCompare } from '@/shared/hooks/useCompar
 import { StackHeader } from '@/shared/layout/Headers'
 import { NotFoundScreen } from '@/shared/layout/NotFoundScreen'
 import { ScreenLayout } from '@/shared/layout/ScreenLayout'
-import { openTab } from '@/shared/navigation'
+import { returnToTab } from '@/shared/navigation'
 import { spacing } from '@/shared/theme'
 import { ColumnHeaders } from './components/ColumnHeaders'
 import { ComparisonTable } from './components/ComparisonTable'
@@ -15,13 +15,16 @@ export function CompareScreen(): ReactElement {
   const insets = useSafeAreaInsets()
   const companies = useComparedCompanies()
   const toggleCompare = useToggleCompare()
+  const [isClosing, setIsClosing] = useState(false)
 
   function removeColumn(companyId: string): void {
     toggleCompare(companyId)
-    if (companies.length <= MIN_COMPARE_COUNT) openTab('/')
+    if (companies.length > MIN_COMPARE_COUNT) return
+    setIsClosing(true)
+    returnToTab('/')
   }
 
-  if (companies.length === 0) {
+  if (companies.length < MIN_COMPARE_COUNT && !isClosing) {
     return (
       <NotFoundScreen
         title="Nothing to compare"

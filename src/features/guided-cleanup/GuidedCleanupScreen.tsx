@@ -5,7 +5,7 @@ import { formatCount } from '@/shared/format/number'
 import { useCleanupSections } from '@/shared/hooks/useCleanupSections'
 import { StackHeader } from '@/shared/layout/Headers'
 import { ScrollScreen } from '@/shared/layout/ScrollScreen'
-import { openTab } from '@/shared/navigation'
+import { returnToTab } from '@/shared/navigation'
 import { GuidedItem } from './components/GuidedItem'
 
 export function GuidedCleanupScreen(): ReactElement {
@@ -39,7 +39,7 @@ export function GuidedCleanupScreen(): ReactElement {
             : `You skipped ${formatCount(todo.length, 'account')}, still in To Do.`
         }
       >
-        <Button label="Back to cleanup" onPress={() => openTab('/cleanup')} />
+        <Button label="Back to cleanup" onPress={() => returnToTab('/cleanup')} />
       </MessageView>
     </ScrollScreen>
   )

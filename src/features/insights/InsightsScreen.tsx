@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import { useMemo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import type { CompanyFilters } from '@/core/domain/company/company.model'
@@ -7,7 +8,6 @@ import { Section } from '@/shared/components/Section'
 import { TextButton } from '@/shared/components/TextButton'
 import { TabHeader } from '@/shared/layout/Headers'
 import { ScrollScreen } from '@/shared/layout/ScrollScreen'
-import { openTab } from '@/shared/navigation'
 import { useServices } from '@/shared/providers/AppContext'
 import { layout } from '@/shared/theme'
 import { DataTypeChart } from './components/DataTypeChart'
@@ -24,7 +24,7 @@ export function InsightsScreen(): ReactElement {
     const { resetSearch, setSortOrder } = stores.search.getState()
     resetSearch(filters)
     setSortOrder('risk')
-    openTab('/')
+    router.navigate('/')
   }
 
   return (

@@ -66,6 +66,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: 'transparent',
     borderWidth: 1,
     borderStyle: 'dashed',
-    borderColor: colors.neutral,
+    borderColor: `${colors.neutral}99`,
   },
 }))

@@ -13,7 +13,7 @@ export function DiscardGuard({ hasUnsavedText }: { hasUnsavedText: boolean }): R
   return (
     <ConfirmationSheet
       title="Discard what you typed?"
-      message="This company isn't on your checklist yet, so these details aren't saved."
+      message="Some of these details aren't saved to your checklist yet."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive

@@ -47,7 +47,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.md,
     marginHorizontal: spacing.lg,
     paddingHorizontal: 0,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderColor: colors.border,
     backgroundColor: 'transparent',

@@ -20,7 +20,7 @@ export function getRequestCountdown(item: CleanupItem, today: Date): RequestCoun
     const date = new Date(item.requestedAt)
     const dayCount = Math.max(0, countDaysBetween(date, today))
     return {
-      label: `${formatCount(dayCount, 'day')} waiting`,
+      label: dayCount === 0 ? 'Waiting' : `${formatCount(dayCount, 'day')} waiting`,
       tone: 'neutral',
       dateLabel: 'Requested',
       date,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { Button } from '../components/Button'
 import { MessageView } from '../components/MessageView'
-import { openTab } from '../navigation'
+import { returnToTab } from '../navigation'
 import { StackHeader } from './Headers'
 import { ScrollScreen } from './ScrollScreen'
 
@@ -17,7 +17,7 @@ export function NotFoundScreen({
   return (
     <ScrollScreen header={<StackHeader />}>
       <MessageView icon="compass-outline" title={title} message={message}>
-        <Button label="Browse the catalog" onPress={() => openTab('/')} />
+        <Button label="Browse the catalog" onPress={() => returnToTab('/')} />
       </MessageView>
     </ScrollScreen>
   )

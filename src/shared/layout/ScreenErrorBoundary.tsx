@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { useSegments } from 'expo-router'
 import { Component, type PropsWithChildren, type ReactNode } from 'react'
 import { Button } from '../components/Button'
 import { MessageView } from '../components/MessageView'
@@ -7,6 +7,10 @@ import { ScrollScreen } from './ScrollScreen'
 
 interface State {
   hasError: boolean
+}
+
+function ErrorHeader(): ReactNode {
+  return useSegments()[0] === '(tabs)' ? null : <StackHeader />
 }
 
 /** Confines a render error to its screen. The error is not reported anywhere. */
@@ -20,7 +24,7 @@ export class ScreenErrorBoundary extends Component<PropsWithChildren, State> {
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children
     return (
-      <ScrollScreen header={router.canDismiss() && <StackHeader />}>
+      <ScrollScreen header={<ErrorHeader />}>
         <MessageView
           icon="warning-outline"
           tone="warning"

@@ -20,6 +20,7 @@ interface CustomCompanyFormState {
   hasUnsavedText: boolean
   changeForm: (changes: Partial<CustomCompanyForm>) => void
   prefillFromWebsite: () => void
+  openCatalogCompany: (companyId: string) => void
   submitForm: () => void
 }
 
@@ -40,7 +41,10 @@ export function useCustomCompanyForm(): CustomCompanyFormState {
   )
   const [hasUnsavedText, setHasUnsavedText] = useState(false)
   const [areErrorsVisible, setAreErrorsVisible] = useState(false)
-  const result = customCompanySchema.safeParse(form)
+  // A submit can come before the website field's blur, so it applies a pending prefill too.
+  const [isPrefillPending, setIsPrefillPending] = useState(false)
+  const prefilledForm = isPrefillPending ? prefillForm(form, catalog.getContactIndex()) : form
+  const result = customCompanySchema.safeParse(prefilledForm)
   const { showToast } = stores.toast.getState()
 
   function replaceScreen(
@@ -79,9 +83,13 @@ export function useCustomCompanyForm(): CustomCompanyFormState {
     changeForm(changes) {
       setForm((currentForm) => ({ ...currentForm, ...changes }))
       setHasUnsavedText(true)
+      setIsPrefillPending(changes.website !== undefined)
     },
-    prefillFromWebsite: () =>
-      setForm((currentForm) => prefillForm(currentForm, catalog.getContactIndex())),
+    prefillFromWebsite() {
+      setForm(prefilledForm)
+      setIsPrefillPending(false)
+    },
+    openCatalogCompany: (companyId) => replaceScreen('/company/[companyId]', companyId),
     submitForm,
   }
 }

@@ -18,6 +18,7 @@ export const CompanyList = memo(function CompanyList({
 }: Props): ReactElement {
   const listRef = useRef<FlashListRef<Company>>(null)
   const hasUsedLongPress = useAppStore('settings', (state) => state.settings.hasUsedLongPress)
+  const isLoading = useAppStore('storage', (state) => state.status === 'loading')
   useScrollToTop(listRef)
 
   useEffect(() => {
@@ -31,7 +32,9 @@ export const CompanyList = memo(function CompanyList({
       keyExtractor={(company) => company.id}
       renderItem={({ item }) => <CatalogRow company={item} />}
       ListHeaderComponent={
-        hasUsedLongPress ? null : <Hint text="Press and hold a company to compare it" />
+        hasUsedLongPress || isLoading ? null : (
+          <Hint text="Press and hold a company to compare it" />
+        )
       }
       contentContainerStyle={{ paddingBottom: bottomInset }}
     />

@@ -49,7 +49,11 @@ export function ProgressRing({ percent }: { percent: number }): ReactElement {
           )}
         </Svg>
       </View>
-      <AppText variant="title" maxFontSizeMultiplier={1.1}>{`${percent}%`}</AppText>
+      <AppText
+        variant="title"
+        maxFontSizeMultiplier={1.1}
+        style={styles.percent}
+      >{`${percent}%`}</AppText>
       <AppText variant="small" color="neutral" maxFontSizeMultiplier={1.3}>
         deleted
       </AppText>
@@ -59,6 +63,7 @@ export function ProgressRing({ percent }: { percent: number }): ReactElement {
 
 const styles = StyleSheet.create({
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
+  percent: { fontSize: 26, lineHeight: 30 },
   // An SVG circle starts at three o'clock.
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 })

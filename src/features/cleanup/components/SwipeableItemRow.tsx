@@ -29,7 +29,6 @@ export const SwipeableItemRow = memo(function SwipeableItemRow({
 }: Props): ReactElement {
   const styles = useStyles()
   const swipeableRef = useRef<SwipeableMethods>(null)
-  const hasDragged = useRef(false)
   const nextState = NEXT_STATES[item.state]
 
   // The list recycles this row for another item, which must not inherit a half-finished swipe.
@@ -51,15 +50,13 @@ export const SwipeableItemRow = memo(function SwipeableItemRow({
       childrenContainerStyle={styles.row}
       renderLeftActions={() => <SwipeAction label="Remove" icon="trash" tone="danger" />}
       renderRightActions={() => nextState && <SwipeAction {...STATE_PRESENTATION[nextState]} />}
-      onSwipeableOpenStartDrag={() => (hasDragged.current = true)}
       onSwipeableOpen={(direction) =>
         runAction(direction === SwipeDirection.LEFT ? 'move' : 'remove')
       }
     >
       <ItemRow
         item={item}
-        onPressIn={() => (hasDragged.current = false)}
-        onPress={() => hasDragged.current || openCleanupItem(item.companyId)}
+        onPress={() => openCleanupItem(item.companyId)}
         accessibilityActions={[
           ...(nextState
             ? [{ name: 'move', label: `Mark as ${STATE_PRESENTATION[nextState].label}` }]

@@ -40,7 +40,7 @@ export function CollectedDataSection({ company, details }: Props): ReactElement 
         key={dataType.id}
         label={isEstimated ? `${dataType.label} (est.)` : dataType.label}
         accessibilityLabel={isEstimated ? `${dataType.label}, estimated` : dataType.label}
-        icon={DATA_TYPE_ICONS[dataType.id]}
+        icon={isEstimated ? undefined : DATA_TYPE_ICONS[dataType.id]}
         variant={isEstimated ? 'dashed' : 'tinted'}
         onPress={() => setOpenDataType(dataType)}
       />

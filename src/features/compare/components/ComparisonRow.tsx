@@ -22,7 +22,12 @@ export function ComparisonRow({ label, marker, companies, getCell }: Props): Rea
   const styles = useStyles()
   const values = companies.map((company) => `${company.name}: ${getCell(company).text}`)
   return (
-    <View accessible role="group" aria-label={[label, ...values].join('. ')} style={styles.row}>
+    <View
+      accessible
+      role="group"
+      aria-label={[label, ...values, ...(marker ? [marker] : [])].join('. ')}
+      style={styles.row}
+    >
       <View style={layout.wrappingRow}>
         <AppText variant="caption" color="neutral">
           {label}

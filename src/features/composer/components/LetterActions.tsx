@@ -24,7 +24,7 @@ export function RequestActions({
   recipient,
   delivery,
 }: Props & { recipient: Recipient }): ReactElement {
-  const hasNoAddress = recipient.email === null && recipient.text.trim() === ''
+  const hasNoAddress = recipient.email === null && recipient.isValid
 
   function sendEmail(): void {
     if (recipient.validateText() && recipient.email !== null)

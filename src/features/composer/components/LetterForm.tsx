@@ -82,7 +82,9 @@ export function LetterForm({ target, kind }: Props): ReactElement {
           onClose={() => setIsConfirming(false)}
         />
       )}
-      <DiscardGuard hasUnsavedText={!item && (accountIdentifier !== '' || recipient.isEdited)} />
+      <DiscardGuard
+        hasUnsavedText={item ? !recipient.isValid : accountIdentifier !== '' || recipient.isEdited}
+      />
     </ScrollScreen>
   )
 }

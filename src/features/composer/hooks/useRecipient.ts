@@ -11,6 +11,7 @@ export interface Recipient {
   /** The value for the item's `recipientEmail`. */
   emailOverride: string | null
   isEdited: boolean
+  isValid: boolean
   /** Set only after `validateText`, so that a half-typed address shows no error. */
   error: string | undefined
   changeText: (text: string) => void
@@ -40,6 +41,7 @@ export function useRecipient(target: CleanupTarget): Recipient {
     email: result.success ? (result.data ?? catalogEmail) : null,
     emailOverride: getEmailOverride(text),
     isEdited: text !== initialText,
+    isValid: result.success,
     error: isErrorVisible ? result.error?.issues[0]?.message : undefined,
     changeText(typedText) {
       setText(typedText)

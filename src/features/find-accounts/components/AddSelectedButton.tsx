@@ -3,13 +3,13 @@ import type { CleanupTarget } from '@/core/domain/cleanup/cleanup.types'
 import { Button } from '@/shared/components/Button'
 import { formatNumber } from '@/shared/format/number'
 import { useChecklistActions } from '@/shared/hooks/useChecklistActions'
-import { openTab } from '@/shared/navigation'
+import { returnToTab } from '@/shared/navigation'
 
 export function AddSelectedButton({ targets }: { targets: CleanupTarget[] }): ReactElement {
   const { addTargets } = useChecklistActions()
 
   function addSelected(): void {
-    if (addTargets(targets)) openTab('/cleanup')
+    if (addTargets(targets)) returnToTab('/cleanup')
   }
 
   const isEmpty = targets.length === 0

@@ -26,11 +26,11 @@ export function ServiceTile({ company: { id, name }, status, onToggle }: Props):
       onPress={onToggle}
       style={[styles.tile, status === 'selected' && styles.selectedTile]}
     >
-      <View>
+      <View style={isInCleanup && styles.dimmed}>
         <CompanyLogo companyId={id} name={name} size={52} />
-        {status !== 'unselected' && (
+        {status === 'selected' && (
           <View style={styles.checkMark}>
-            <Icon name="checkmark-circle" color={isInCleanup ? 'neutral' : 'primary'} />
+            <Icon name="checkmark-circle" />
           </View>
         )}
       </View>
@@ -55,6 +55,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: 2,
     borderRadius: radius.card,
   },
+  dimmed: { opacity: 0.4 },
   selectedTile: { backgroundColor: colors.primaryTint },
   checkMark: {
     position: 'absolute',

@@ -22,21 +22,21 @@ export function ScoreBadge({ company }: { company: Company }): ReactElement {
         <>
           <AppText variant="bodyStrong" isNumeric style={styles.score} {...textProps}>
             {company.riskScore}
+            {isEstimated && (
+              <AppText variant="small" {...textProps}>
+                {' est.'}
+              </AppText>
+            )}
           </AppText>
           <AppText variant="small" {...textProps}>
             {label}
           </AppText>
-          {isEstimated && (
-            <AppText variant="small" {...textProps} color="neutral">
-              estimated
-            </AppText>
-          )}
         </>
       }
       badgeStyle={[
         styles.badge,
         isEstimated
-          ? [styles.estimated, { borderColor: colors[tone] }]
+          ? [styles.estimated, { borderColor: `${colors[tone]}99` }]
           : { backgroundColor: colors[`${tone}Tint`] },
       ]}
     />
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     borderWidth: 0,
   },
   estimated: {
-    paddingVertical: 2,
+    paddingVertical: 4,
     borderWidth: 1,
     borderStyle: 'dashed',
     backgroundColor: 'transparent',

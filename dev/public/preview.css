@@ -2,9 +2,13 @@
   color-scheme: light dark;
 }
 body {
+  margin: 0;
+  overflow: hidden;
   background: light-dark(#d8e4ec, #1f3647);
 }
 #root {
+  display: flex;
+  height: 100dvh;
   justify-content: center;
 }
 
@@ -30,6 +34,11 @@ body {
   border: 1px solid gray;
   border-radius: 12px;
   font: 16px Inter_400Regular;
+}
+/* A covered screen keeps its layout, as on a phone; at zero height a list renders every row. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }
 /* react-native-web ignores `thumbColor` on a switch that is on. */
 .phone div:has(+ input[role='switch']) {
