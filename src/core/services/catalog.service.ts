@@ -1,3 +1,4 @@
+import { cacheResult } from '../domain/cache-result'
 import { sortByName, type SortOrder } from '../domain/company/company.model'
 import { createSearchIndex, type SearchIndex } from '../domain/company/company.search'
 import type { Company, CompanyLogo } from '../domain/company/company.types'
@@ -12,11 +13,6 @@ export interface CatalogService extends CatalogPort {
   getDetails(companyId: string): CompanyDetails
   getSearchIndex(sortOrder?: SortOrder): SearchIndex
   getContactIndex(): ContactIndex
-}
-
-function cacheResult<Result>(compute: () => Result): () => Result {
-  let result: Result | undefined
-  return () => (result ??= compute())
 }
 
 function getOwnValue<Value>(record: Record<string, Value>, key: string): Value | undefined {

@@ -19,6 +19,11 @@ export function getRegistrableDomain(hostname: string): string {
   return getDomain(hostname, { allowPrivateDomains: true, extractHostname: false }) ?? hostname
 }
 
+export function parseRegistrableDomain(address: string): string | null {
+  const hostname = parsePublicHostname(address)
+  return hostname === null ? null : getRegistrableDomain(hostname)
+}
+
 /** Looks up `hostname`, then each parent down to its registrable domain. */
 export function findByHostname<Value>(
   valuesByHostname: ReadonlyMap<string, Value>,

@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { getRegistrableDomain, isValidEmail, parsePublicHostname } from '../address/address.model'
+import { isValidEmail, parseRegistrableDomain } from '../address/address.model'
 import type { Company } from '../company/company.types'
 import { collapseWhitespace, foldText } from '../text/text.fold'
 import { MAX_COMPANY_NAME_LENGTH } from './cleanup.schema'
@@ -25,14 +25,15 @@ export const customCompanySchema = z.object({
     .string()
     .trim()
     .refine(
-      (website) => website === '' || parsePublicHostname(website) !== null,
+      (website) => website === '' || parseRegistrableDomain(website) !== null,
       'Enter a website like example.com'
     )
-    .transform(parsePublicHostname),
+    .transform(parseRegistrableDomain),
   email: optionalEmailSchema,
 })
 
 export type CustomCompanyForm = z.input<typeof customCompanySchema>
+/** `website` is a registrable domain. */
 export type CustomCompany = z.output<typeof customCompanySchema>
 
 export function createCatalogTarget(company: Company): CleanupTarget {
@@ -41,15 +42,14 @@ export function createCatalogTarget(company: Company): CleanupTarget {
 
 /** The id derives from the domain, or else the name, so one company gets one id on any device. */
 export function createCustomTarget({ name, website, email }: CustomCompany): CleanupTarget {
-  const companyDomain = website === null ? null : getRegistrableDomain(website)
-  const escapedKey = (companyDomain ?? foldText(name)).replace(
+  const escapedKey = (website ?? foldText(name)).replace(
     /[^a-z\d.-]/g,
     (character) => `_${character.charCodeAt(0).toString(16)}_`
   )
   return {
     companyId: `custom.${escapedKey}`,
     companyName: name,
-    companyDomain,
+    companyDomain: website,
     recipientEmail: email,
   }
 }

@@ -1,5 +1,11 @@
 import { distance } from 'fastest-levenshtein'
-import { findByHostname, getRegistrableDomain, parsePublicHostname } from '../address/address.model'
+import {
+  findByHostname,
+  getRegistrableDomain,
+  parsePublicHostname,
+  parseRegistrableDomain,
+} from '../address/address.model'
+import { cacheResult } from '../cache-result'
 import { createTextCorpus, findMatchingIndexes, type TextCorpus } from '../text/text.corpus'
 import { foldText, splitWords } from '../text/text.fold'
 import type { Company } from './company.types'
@@ -17,7 +23,8 @@ export interface SearchIndex {
   nameWords: string[][]
   nameCorpus: TextCorpus
   domainCorpus: TextCorpus
-  companiesByHostname: Map<string, Company>
+  /** Built on first use: only a query that is an address needs it. */
+  getCompaniesByHostname: () => Map<string, Company>
 }
 
 /** Equally good matches keep the order of `companies`. */
@@ -30,7 +37,7 @@ export function createSearchIndex(companies: readonly Company[]): SearchIndex {
     nameWords,
     nameCorpus: createTextCorpus(compactNames),
     domainCorpus: createTextCorpus(companies.map((company) => company.domains.join('\n'))),
-    companiesByHostname: mapCompaniesByHostname(companies),
+    getCompaniesByHostname: cacheResult(() => mapCompaniesByHostname(companies)),
   }
 }
 
@@ -53,7 +60,7 @@ function getHostPriority(company: Company, hostname: string): number {
 }
 
 export function findCompanyByHostname(index: SearchIndex, hostname: string): Company | undefined {
-  return findByHostname(index.companiesByHostname, hostname.toLowerCase())
+  return findByHostname(index.getCompaniesByHostname(), hostname.toLowerCase())
 }
 
 /** Returns the companies whose name or domain contains `query`, best match first. */
@@ -114,8 +121,7 @@ function hasSiteName(company: Company, siteName: string): boolean {
 /** Returns up to three companies whose name is a few edits from `query`, nearest first. */
 export function suggestCompanies(index: SearchIndex, query: string): Company[] {
   const foldedQuery = foldText(query)
-  const hostname = parsePublicHostname(foldedQuery)
-  const typedName = hostname === null ? foldedQuery : getRegistrableDomain(hostname).split('.')[0]!
+  const typedName = parseRegistrableDomain(foldedQuery)?.split('.')[0] ?? foldedQuery
   const compactQuery = splitWords(typedName).join('')
   const maxEditCount = Math.min(2, Math.floor(compactQuery.length / 3))
 

@@ -1,3 +1,5 @@
+import { cacheResult } from '../cache-result'
+
 /** Returns the instant whose UTC fields equal the local fields of `date`. */
 function shiftToUtc(date: Date): Date {
   return new Date(date.getTime() - date.getTimezoneOffset() * 60_000)
@@ -5,13 +7,12 @@ function shiftToUtc(date: Date): Date {
 
 /** The formatter is created on first use, because construction is slow on Hermes. */
 function createFormatter(options: Intl.DateTimeFormatOptions): (date: Date) => string {
-  let formatter: Intl.DateTimeFormat | undefined
-  return (date) => {
-    // A cached formatter keeps its time zone when the device changes zone, so it formats the
-    // local wall-clock time as UTC.
-    formatter ??= new Intl.DateTimeFormat('en-GB', { ...options, timeZone: 'UTC' })
-    return formatter.format(shiftToUtc(date))
-  }
+  // A cached formatter keeps its time zone when the device changes zone, so it formats the local
+  // wall-clock time as UTC.
+  const getFormatter = cacheResult(
+    () => new Intl.DateTimeFormat('en-GB', { ...options, timeZone: 'UTC' })
+  )
+  return (date) => getFormatter().format(shiftToUtc(date))
 }
 
 /** `4 January 2027` */

@@ -1,5 +1,5 @@
+import { buf as computeCrc32 } from 'crc-32'
 import { unzipSync, type UnzipFileFilter, type UnzipFileInfo, type Unzipped } from 'fflate'
-import { computeCrc32 } from './login.checksum'
 import { LoginExportError } from './login.error'
 import { MAX_EXPORT_BYTES } from './login.types'
 
@@ -76,7 +76,7 @@ function readEntryHeader(archive: Uint8Array, entryIndex: number, entryCount: nu
     const flags = view.getUint16(offset + CENTRAL_HEADER.flagsOffset, true)
     return {
       isEncrypted: (flags & ENCRYPTED_FLAG) !== 0,
-      crc: view.getUint32(offset + CENTRAL_HEADER.crcOffset, true),
+      crc: view.getInt32(offset + CENTRAL_HEADER.crcOffset, true),
     }
   }
   throw new LoginExportError('damaged')
