@@ -5,6 +5,7 @@ const PORT = Number(process.env.PREVIEW_PORT ?? 8091)
 const BASE_URL = `http://localhost:${PORT}`
 
 export default defineConfig({
+  globalSetup: './dev/scenarios/build-bundle.ts',
   timeout: 120_000,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -22,6 +23,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'timing', testDir: 'dev/timing', workers: 1 },
     { name: 'screenshots', testDir: 'dev/screenshots', use: { deviceScaleFactor: 2 } },
   ],
   webServer: {

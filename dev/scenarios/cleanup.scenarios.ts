@@ -18,7 +18,7 @@ const EXPORTED_HOSTS = [
   'linkedin.com',
   'spotify.com',
   'abebooks.com',
-  'sparkasse.de',
+  'gls.de',
   'example.net',
 ]
 const LOGIN_EXPORT = [

@@ -42,8 +42,10 @@ export function isDocumented(company: Company, dataTypeId: string) {
 }
 
 /** Returns the rounded percentage of all companies that satisfy `predicate`. */
-export function computePercent(predicate: CompanyPredicate) {
-  return Math.round((100 * selectCompanies(predicate).length) / companies.length)
+export function computePercent(predicate: CompanyPredicate, decimalCount = 0) {
+  return Number(
+    ((100 * selectCompanies(predicate).length) / companies.length).toFixed(decimalCount)
+  )
 }
 
 /** Returns the ten most collected data types, in descending order. */

@@ -54,7 +54,7 @@ describe('rows', () => {
 
       await searchCatalog(company.name)
 
-      expect(within(getRow(company)).queryByText('estimated') !== null).toBe(isEstimated)
+      expect(within(getRow(company)).queryByText('est.') !== null).toBe(isEstimated)
       expect(getRow(company).props.accessibilityLabel.includes('estimated risk')).toBe(isEstimated)
     }
   )

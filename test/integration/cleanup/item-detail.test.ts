@@ -20,7 +20,7 @@ describe('the deadline', () => {
   test.each([
     ['GDPR', 'GDPR reply due 1 March 2027', '28 days left'],
     ['CCPA', 'CCPA reply due 18 March 2027', '45 days left'],
-    ['No law', 'Requested 1 February 2027', '0 days waiting'],
+    ['No law', 'Requested 1 February 2027', 'Waiting'],
   ])('follows a correction of the law to %s', async (law, caption, countdown) => {
     await openItem(createRequestedItem('spotify', START_TIME, law === 'GDPR' ? 'ccpa' : 'gdpr'))
     await pressControl(law, 'radio')

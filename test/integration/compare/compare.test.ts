@@ -49,7 +49,7 @@ describe('summary rows', () => {
     await openComparison(documented, estimated)
 
     expect(queryTableRow('Privacy risk')).toHaveTextContent(
-      `Privacy risk${documented.riskScore}Low${estimated.riskScore}Highestimated`
+      `Privacy risk${documented.riskScore}Low${estimated.riskScore} est.High`
     )
   })
 
