@@ -46,6 +46,15 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones: LAYER_ZONES }],
       'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(NewExpression[callee.name=/\\dArray$/], CallExpression[callee.object.name=/\\dArray$/]):not([arguments.0.type="ArrayExpression"])',
+          message:
+            'Pass an array literal: Hermes builds an empty typed array from any other iterable.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         'fetch',

@@ -3,6 +3,7 @@ import { Button } from '@/shared/components/Button'
 import { MessageView } from '@/shared/components/MessageView'
 import { formatCount } from '@/shared/format/number'
 import { useCleanupSections } from '@/shared/hooks/useCleanupSections'
+import { useDoubleTapGuard } from '@/shared/hooks/useDoubleTapGuard'
 import { StackHeader } from '@/shared/layout/Headers'
 import { ScrollScreen } from '@/shared/layout/ScrollScreen'
 import { returnToTab } from '@/shared/navigation'
@@ -12,6 +13,7 @@ export function GuidedCleanupScreen(): ReactElement {
   const { todo } = useCleanupSections()
   const [initialCount] = useState(todo.length)
   const [skippedIds, setSkippedIds] = useState<ReadonlySet<string>>(new Set())
+  const tapGuard = useDoubleTapGuard()
   const remainingItems = todo.filter(({ id }) => !skippedIds.has(id))
   const [item] = remainingItems
 
@@ -23,6 +25,7 @@ export function GuidedCleanupScreen(): ReactElement {
         item={item}
         completedCount={totalCount - remainingItems.length}
         totalCount={totalCount}
+        tapGuard={tapGuard}
         onSkip={() => setSkippedIds(new Set(skippedIds).add(item.id))}
       />
     )

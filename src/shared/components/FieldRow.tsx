@@ -39,7 +39,7 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps): Rea
     <FieldRow icon={icon} label={label}>
       <View>
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           trackColor={{ true: colors.primary, false: colors.border }}

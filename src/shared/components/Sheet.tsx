@@ -35,10 +35,14 @@ function PresentedSheet({ title, onClose, children }: PropsWithChildren<Props>):
   useAnnouncement(title)
 
   useEffect(() => {
+    const modal = modalRef.current
     Keyboard.dismiss()
-    modalRef.current?.present()
-    return registerSheet()
-  }, [registerSheet])
+    modal?.present()
+    // The library leaves a sheet on screen when it unmounts before its opening animation starts.
+    return () => modal?.dismiss()
+  }, [])
+
+  useEffect(() => registerSheet(), [registerSheet])
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

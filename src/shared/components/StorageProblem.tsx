@@ -57,7 +57,7 @@ export function StorageStatusView(): ReactElement | null {
   if (status === 'loading') {
     return (
       <ActivityIndicator
-        aria-label="Loading your checklist"
+        accessibilityLabel="Loading your checklist"
         color={colors.primary}
         style={{ margin: spacing.xxxl }}
       />

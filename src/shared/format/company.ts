@@ -31,3 +31,7 @@ export function formatCompanyLabel(company: Company): string {
   const difficulty = DIFFICULTY_PRESENTATION[company.difficulty].label
   return `${company.name}, ${company.category}, ${difficulty} to leave, ${formatScoreLabel(company)}`
 }
+
+export function formatParentWarning(parentAccount: string): string {
+  return `Deleting can close your whole ${parentAccount} account.`
+}

@@ -1,11 +1,13 @@
 import { createTheme, ThemeProvider as ElementsThemeProvider } from '@rneui/themed'
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router'
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react'
-import { useTheme } from '../theme'
+import { useColorScheme } from 'react-native'
+import { DARK_THEME, LIGHT_THEME, ThemeContext } from '../theme/useTheme'
 
-/** Passes the app's colours to the navigator and to React Native Elements. */
+/** Passes the system's light or dark theme to the app, the navigator and React Native Elements. */
 export function ThemeProviders({ children }: PropsWithChildren): ReactElement {
-  const { mode, colors } = useTheme()
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME
+  const { mode, colors } = theme
   const elementsTheme = useMemo(() => {
     const elementColors = {
       primary: colors.primary,
@@ -25,7 +27,9 @@ export function ThemeProviders({ children }: PropsWithChildren): ReactElement {
 
   return (
     <NavigationThemeProvider value={navigationTheme}>
-      <ElementsThemeProvider theme={elementsTheme}>{children}</ElementsThemeProvider>
+      <ElementsThemeProvider theme={elementsTheme}>
+        <ThemeContext value={theme}>{children}</ThemeContext>
+      </ElementsThemeProvider>
     </NavigationThemeProvider>
   )
 }

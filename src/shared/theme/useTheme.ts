@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native'
+import { createContext, use } from 'react'
+import { StyleSheet } from 'react-native'
 import { darkColors, lightColors, type Colors } from './colors'
 
 export interface Theme {
@@ -6,11 +7,13 @@ export interface Theme {
   colors: Colors
 }
 
-const LIGHT_THEME: Theme = { mode: 'light', colors: lightColors }
-const DARK_THEME: Theme = { mode: 'dark', colors: darkColors }
+export const LIGHT_THEME: Theme = { mode: 'light', colors: lightColors }
+export const DARK_THEME: Theme = { mode: 'dark', colors: darkColors }
+
+export const ThemeContext = createContext(LIGHT_THEME)
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME
+  return use(ThemeContext)
 }
 
 /** Returns a hook that selects the light or dark result of `defineStyles`. */

@@ -48,3 +48,11 @@ test('rejects when a write fails', async () => {
   jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('SQLITE_FULL'))
   await expect(storage.setEntries([['third', '3']])).rejects.toThrow('SQLITE_FULL')
 })
+
+test('a retried removal rejects while the manifest still cannot be written', async () => {
+  jest.mocked(AsyncStorage.multiRemove).mockRejectedValueOnce(new Error('ENOSPC'))
+  await expect(storage.removeKeys(['first'])).rejects.toThrow('ENOSPC')
+
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('ENOSPC'))
+  await expect(storage.removeKeys(['first'])).rejects.toThrow('ENOSPC')
+})

@@ -25,7 +25,7 @@ function getBars() {
 }
 
 async function pressEntry(label: string) {
-  await pressControl(new RegExp(`^${label}: \\d+%`))
+  await pressControl(new RegExp(`^${label}: [\\d.]+%`))
 }
 
 describe('data type chart', () => {

@@ -97,6 +97,17 @@ describe('the legal clock after a restore', () => {
     })
   })
 
+  it('follows a law that was set without a letter when the other copy has none', () => {
+    const backupItem = {
+      ...transitionItem(buildItem(), 'requested', createContext('2027-01-04T18:00')),
+      law: 'gdpr' as const,
+    }
+    expect(restoreItem(swipedItem, backupItem)).toMatchObject({
+      law: 'gdpr',
+      requestedAt: backupItem.requestedAt,
+    })
+  })
+
   it('keeps a local extension when the backup adds a follow-up to the same request', () => {
     const item = buildRequestedItem()
     const backupItem = recordLetter(item, { ...ERASURE_LETTER, kind: 'no-reply' }, laterContext)

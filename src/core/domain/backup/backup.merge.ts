@@ -78,10 +78,18 @@ function mergeProgress(localItem: CleanupItem, backupItem: CleanupItem): Cleanup
   }
 
   const laterRequestItem = findLaterItem(isClockStart)
-  const stateItem = findLaterItem(({ type }) => type === 'state') ?? laterRequestItem ?? localItem
-  const clockItem = laterRequestItem ?? (localItem.requestedAt === null ? backupItem : localItem)
+  const laterStateItem = findLaterItem(({ type }) => type === 'state') ?? laterRequestItem
+  const copies = [localItem, backupItem]
+  const clockItem =
+    laterRequestItem ??
+    copies.find(({ law }) => law !== null) ??
+    copies.find(({ requestedAt }) => requestedAt !== null) ??
+    localItem
   return {
-    ...stateItem,
+    ...(laterStateItem ?? {
+      ...localItem,
+      reminderAt: localItem.reminderAt ?? backupItem.reminderAt,
+    }),
     law: clockItem.law,
     requestedAt: clockItem.requestedAt,
     extendedAt: laterRequestItem

@@ -47,6 +47,21 @@ export function recordResponse(
   return appendHistoryEntry(item, { type: 'response', at: now.toISOString(), response })
 }
 
+export function removeResponse(item: CleanupItem, recordedAt: string): CleanupItem {
+  return {
+    ...item,
+    history: item.history.filter(({ type, at }) => type !== 'response' || at !== recordedAt),
+  }
+}
+
+/** Returns the time of the first letter or response after the request, which it cannot postdate. */
+export function findFirstFollowUpDate(item: CleanupItem): Date | null {
+  const entry = getEntriesSinceRequest(item).find(
+    ({ type }) => type === 'letter' || type === 'response'
+  )
+  return entry ? new Date(entry.at) : null
+}
+
 /** Moves the request to `day`. An automatic reminder moves with it; one that the user set stays. */
 export function correctRequestDay(item: CleanupItem, day: Date, now: Date): CleanupItem {
   if (item.requestedAt === null) return item

@@ -4,7 +4,15 @@ import { compareText } from '../text/text.fold'
 import type { CleanupItem, HistoryEntry } from './cleanup.types'
 
 export interface TimelineEvent {
-  type: 'added' | 'requested' | 'deleted' | 'reopened' | 'letter' | 'response' | 'restored-notes'
+  type:
+    | 'added'
+    | 'requested'
+    | 'deleted'
+    | 'reopened'
+    | 'letter'
+    | 'response'
+    | 'extension'
+    | 'restored-notes'
   at: string
   title: string
   detail?: string
@@ -50,7 +58,7 @@ export function getTimeline({
     events.push({ type: 'requested', at: requestedAt, title: 'Request made (date corrected)' })
   }
   if (extendedAt !== null)
-    events.push({ type: 'response', at: extendedAt, title: 'Extension recorded' })
+    events.push({ type: 'extension', at: extendedAt, title: 'Extension recorded' })
   return events.sort((left, right) => compareText(left.at, right.at))
 }
 

@@ -82,7 +82,7 @@ function findRankedMatches(index: SearchIndex, foldedQuery: string): Company[] {
   const domainMatches = /\s/.test(foldedQuery)
     ? []
     : findMatchingIndexes(index.domainCorpus, foldedQuery)
-  const companyIndexes = Uint32Array.from(new Set(nameMatches.concat(domainMatches))).sort()
+  const companyIndexes = new Uint32Array([...new Set(nameMatches.concat(domainMatches))]).sort()
 
   // Two buckets per rank: the popular companies, then the rest.
   const buckets = Object.values(MATCH_RANKS).flatMap((): Company[][] => [[], []])

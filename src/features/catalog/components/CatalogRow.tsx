@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react'
+import { Keyboard } from 'react-native'
 import type { Company } from '@/core/domain/company/company.types'
 import { CompanyRow } from '@/shared/components/company/CompanyRow'
 import { useIsCompared, useToggleCompare } from '@/shared/hooks/useCompareTray'
@@ -14,6 +15,7 @@ export const CatalogRow = memo(function CatalogRow({
   const toggleCompare = useToggleCompare()
 
   function handleLongPress(): void {
+    Keyboard.dismiss()
     adapters.haptics.triggerHaptic('impact')
     stores.settings.getState().updateSettings({ hasUsedLongPress: true })
     toggleCompare(company.id)

@@ -14,7 +14,7 @@ export function ResultSummary({ companyCount }: { companyCount: number }): React
   const otherSortOrder = sortOrder === 'risk' ? 'name' : 'risk'
   return (
     <View style={[layout.splitRow, layout.gutter]}>
-      <AppText aria-live="polite" variant="caption" color="neutral">
+      <AppText accessibilityLiveRegion="polite" variant="caption" color="neutral">
         {formatCount(companyCount, 'company', 'companies')}
       </AppText>
       <TextButton

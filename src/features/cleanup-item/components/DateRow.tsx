@@ -28,6 +28,8 @@ export function DateRow({
   const { DatePicker } = useServices()
   const today = useAppStore('clock', (state) => state.today)
   const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const shownDate = date ?? today
+  const initialDate = minimumDate && shownDate < minimumDate ? minimumDate : shownDate
   const dateText = date ? formatShortDate(date) : 'Pick a date'
   return (
     <FieldRow icon={icon} label={label}>
@@ -42,7 +44,7 @@ export function DateRow({
       {isPickerOpen && (
         <DatePicker
           title={label}
-          initialDate={date ?? minimumDate ?? today}
+          initialDate={initialDate}
           minimumDate={minimumDate}
           onSelect={onSelect}
           onClose={() => setIsPickerOpen(false)}

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react'
-import { correctRequestDay } from '@/core/domain/cleanup/cleanup.request'
+import { correctRequestDay, findFirstFollowUpDate } from '@/core/domain/cleanup/cleanup.request'
 import type { CleanupItem } from '@/core/domain/cleanup/cleanup.types'
 import { countDaysBetween } from '@/core/domain/date/date.calendar'
+import { formatShortDate } from '@/core/domain/date/date.format'
 import type { Law } from '@/core/domain/request/request.types'
 import { AppText } from '@/shared/components/AppText'
 import { SwitchRow } from '@/shared/components/FieldRow'
@@ -21,15 +22,23 @@ const DEADLINE_NOTES: Record<Law | 'none', string> = {
   none: 'A request that names no law has no deadline here.',
 }
 
+function getRequestDayError(item: CleanupItem, day: Date): string | null {
+  if (countDaysBetween(new Date(), day) > 0) return "The request date can't be in the future."
+  const followUpDate = findFirstFollowUpDate(item)
+  if (followUpDate === null || countDaysBetween(followUpDate, day) <= 0) return null
+  return `The request date can't be after ${formatShortDate(followUpDate)}, the next entry in its history.`
+}
+
 export function RequestSection({ item }: { item: CleanupItem }): ReactElement {
   const updateItem = useAppStore('checklist', (state) => state.updateItem)
   const [rejectedDay, setRejectedDay] = useState<Date | null>(null)
+  const dayError = rejectedDay && getRequestDayError(item, rejectedDay)
   const { companyId, requestedAt } = item
 
   function selectRequestDay(day: Date): void {
-    const isInFuture = countDaysBetween(new Date(), day) > 0
-    setRejectedDay(isInFuture ? day : null)
-    if (!isInFuture)
+    const isInvalid = getRequestDayError(item, day) !== null
+    setRejectedDay(isInvalid ? day : null)
+    if (!isInvalid)
       updateItem(companyId, (currentItem, { now }) => correctRequestDay(currentItem, day, now))
   }
 
@@ -52,9 +61,7 @@ export function RequestSection({ item }: { item: CleanupItem }): ReactElement {
         date={rejectedDay ?? (requestedAt === null ? null : new Date(requestedAt))}
         onSelect={selectRequestDay}
       />
-      {rejectedDay && (
-        <InlineError message="The request date can't be in the future. It wasn't changed." />
-      )}
+      {dayError !== null && <InlineError message={`${dayError} It wasn't changed.`} />}
       <SegmentedControl
         label="Requested under"
         options={OPTIONAL_LAW_OPTIONS}

@@ -1,37 +1,46 @@
 import type { ReactElement } from 'react'
-import type { CleanupItem } from '@/core/domain/cleanup/cleanup.types'
+import { View } from 'react-native'
+import type { CleanupItem, CleanupState } from '@/core/domain/cleanup/cleanup.types'
 import { Button } from '@/shared/components/Button'
 import { useChecklistActions } from '@/shared/hooks/useChecklistActions'
+import { useDoubleTapGuard } from '@/shared/hooks/useDoubleTapGuard'
+import { layout } from '@/shared/theme'
 
 export function StateButtons({ item }: { item: CleanupItem }): ReactElement {
   const { moveItem } = useChecklistActions()
-  if (item.state === 'deleted') {
-    return (
-      <Button
-        label="Reopen"
-        icon="arrow-undo-outline"
-        variant="secondary"
-        onPress={() => moveItem(item, 'requested')}
-      />
-    )
-  }
+  const { pointerEvents, blockTaps } = useDoubleTapGuard()
   const isTodo = item.state === 'todo'
+
+  function selectState(state: CleanupState): void {
+    blockTaps()
+    moveItem(item, state)
+  }
+
   return (
-    <>
+    <View style={[layout.tightStack, { pointerEvents }]}>
       {isTodo && (
         <Button
           label="Mark as Requested"
           icon="paper-plane-outline"
-          onPress={() => moveItem(item, 'requested')}
+          onPress={() => selectState('requested')}
         />
       )}
-      <Button
-        label="Mark as Deleted"
-        icon="checkmark"
-        variant={isTodo ? 'secondary' : 'primary'}
-        isCompact={isTodo}
-        onPress={() => moveItem(item, 'deleted')}
-      />
-    </>
+      {item.state === 'deleted' ? (
+        <Button
+          label="Reopen"
+          icon="arrow-undo-outline"
+          variant="secondary"
+          onPress={() => selectState('requested')}
+        />
+      ) : (
+        <Button
+          label="Mark as Deleted"
+          icon="checkmark"
+          variant={isTodo ? 'secondary' : 'primary'}
+          isCompact={isTodo}
+          onPress={() => selectState('deleted')}
+        />
+      )}
+    </View>
   )
 }

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { useScrollToTop } from 'expo-router'
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react'
-import { LayoutAnimation, View } from 'react-native'
+import { View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { CLEANUP_STATES } from '@/core/domain/cleanup/cleanup.schema'
 import type { CleanupSections } from '@/core/domain/cleanup/cleanup.sections'
@@ -12,9 +12,14 @@ import { SectionTitle } from '@/shared/components/Section'
 import { formatNumber } from '@/shared/format/number'
 import { STATE_PRESENTATION } from '@/shared/format/presentation'
 import { useChecklistActions } from '@/shared/hooks/useChecklistActions'
+import { useTemporaryFlag } from '@/shared/hooks/useTemporaryFlag'
 import { layout, sizes, spacing } from '@/shared/theme'
+import { AnimatedCell, CellAnimationContext } from './AnimatedCell'
 import { CleanupListHeader } from './CleanupListHeader'
 import { SwipeableItemRow } from './SwipeableItemRow'
+
+/** From a swipe's release until its row has settled in the next section. */
+const MOVE_DURATION_MS = 1500
 
 /** A state stands for its section's title. */
 type ListEntry = CleanupState | CleanupItem
@@ -24,6 +29,7 @@ export function CleanupList({ sections }: { sections: CleanupSections }): ReactE
   const isMotionReduced = useReducedMotion()
   const { moveItem } = useChecklistActions()
   const [itemToRemove, setItemToRemove] = useState<CleanupItem | null>(null)
+  const [isCellAnimationEnabled, enableCellAnimation] = useTemporaryFlag(MOVE_DURATION_MS)
   useScrollToTop(listRef)
 
   const entries = useMemo(
@@ -34,20 +40,24 @@ export function CleanupList({ sections }: { sections: CleanupSections }): ReactE
     [sections]
   )
 
-  const animateMove = useCallback(
+  const moveRow = useCallback(
     (item: CleanupItem, state: CleanupState) => {
-      if (!isMotionReduced) {
-        listRef.current?.prepareForLayoutAnimationRender()
-        LayoutAnimation.configureNext(LayoutAnimation.Presets.easeInEaseOut)
-      }
+      listRef.current?.prepareForLayoutAnimationRender()
       moveItem(item, state)
     },
-    [isMotionReduced, moveItem]
+    [moveItem]
   )
 
   function renderEntry({ item: entry }: { item: ListEntry }): ReactElement {
     if (typeof entry !== 'string')
-      return <SwipeableItemRow item={entry} onMove={animateMove} onRemove={setItemToRemove} />
+      return (
+        <SwipeableItemRow
+          item={entry}
+          onSwipeRelease={enableCellAnimation}
+          onMove={moveRow}
+          onRemove={setItemToRemove}
+        />
+      )
     return (
       <View style={[layout.gutter, { paddingTop: spacing.sm }]}>
         <SectionTitle
@@ -66,12 +76,13 @@ export function CleanupList({ sections }: { sections: CleanupSections }): ReactE
   }
 
   return (
-    <>
+    <CellAnimationContext value={isCellAnimationEnabled && !isMotionReduced}>
       <ScreenList
         ref={listRef}
         data={entries}
         keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
         getItemType={(entry) => typeof entry}
+        CellRendererComponent={AnimatedCell}
         renderItem={renderEntry}
         ListHeaderComponent={
           <CleanupListHeader sections={sections} onShowOverdue={scrollToRequested} />
@@ -81,6 +92,6 @@ export function CleanupList({ sections }: { sections: CleanupSections }): ReactE
       {itemToRemove && (
         <RemoveItemSheet item={itemToRemove} onClose={() => setItemToRemove(null)} />
       )}
-    </>
+    </CellAnimationContext>
   )
 }

@@ -18,12 +18,14 @@ const SWIPE_THRESHOLD = 64
 
 interface Props {
   item: CleanupItem
+  onSwipeRelease: () => void
   onMove: (item: CleanupItem, state: CleanupState) => void
   onRemove: (item: CleanupItem) => void
 }
 
 export const SwipeableItemRow = memo(function SwipeableItemRow({
   item,
+  onSwipeRelease,
   onMove,
   onRemove,
 }: Props): ReactElement {
@@ -50,6 +52,7 @@ export const SwipeableItemRow = memo(function SwipeableItemRow({
       childrenContainerStyle={styles.row}
       renderLeftActions={() => <SwipeAction label="Remove" icon="trash" tone="danger" />}
       renderRightActions={() => nextState && <SwipeAction {...STATE_PRESENTATION[nextState]} />}
+      onSwipeableWillOpen={onSwipeRelease}
       onSwipeableOpen={(direction) =>
         runAction(direction === SwipeDirection.LEFT ? 'move' : 'remove')
       }

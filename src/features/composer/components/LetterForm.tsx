@@ -5,19 +5,17 @@ import { LETTER_LABELS } from '@/core/domain/request/request.labels'
 import type { LetterKind } from '@/core/domain/request/request.types'
 import { CompanySummary } from '@/shared/components/company/CompanySummary'
 import { DiscardGuard } from '@/shared/components/DiscardGuard'
-import { MarkupText } from '@/shared/components/MarkupText'
-import { Notice } from '@/shared/components/Notice'
 import { UnderlinedTabs } from '@/shared/components/UnderlinedTabs'
 import { LAW_OPTIONS } from '@/shared/format/presentation'
 import { useCleanupItem } from '@/shared/hooks/useCleanupItem'
 import { StackHeader } from '@/shared/layout/Headers'
 import { ScrollScreen } from '@/shared/layout/ScrollScreen'
-import { useServices } from '@/shared/providers/AppContext'
 import { layout, spacing } from '@/shared/theme'
-import { useLetterDelivery } from '../hooks/useLetterDelivery'
+import { useLetterDelivery, type DeliveryMethod } from '../hooks/useLetterDelivery'
 import { useLetterDraft } from '../hooks/useLetterDraft'
 import { useRecipient } from '../hooks/useRecipient'
 import { AuthorityField } from './AuthorityField'
+import { CompanyNotices } from './CompanyNotices'
 import { ComplaintActions, RequestActions } from './LetterActions'
 import { RecipientField, SenderFields } from './LetterFields'
 import { LetterPreview } from './LetterPreview'
@@ -29,14 +27,16 @@ interface Props {
 }
 
 export function LetterForm({ target, kind }: Props): ReactElement {
-  const { requestDetail } = useServices().catalog.getDetails(target.companyId)
   const item = useCleanupItem(target.companyId)
   const draft = useLetterDraft(target, kind)
   const recipient = useRecipient(target)
-  const [isConfirming, setIsConfirming] = useState(false)
-  const delivery = useLetterDelivery(draft.letter, () => setIsConfirming(true))
+  const [deliveryMethod, setDeliveryMethod] = useState<DeliveryMethod | null>(null)
+  const delivery = useLetterDelivery(draft.letter, setDeliveryMethod)
   const { law, authority, accountIdentifier } = draft
+  const recipientEmail = deliveryMethod === 'mail' ? recipient.email : recipient.typedEmail
   const isComplaint = kind === 'complaint'
+  // A later letter cites the first request, so it keeps that request's law.
+  const canChooseLaw = kind === 'erasure' || !item?.law
 
   return (
     <ScrollScreen
@@ -49,7 +49,9 @@ export function LetterForm({ target, kind }: Props): ReactElement {
         )
       }
     >
-      <UnderlinedTabs options={LAW_OPTIONS} value={law} onChange={draft.selectLaw} />
+      {canChooseLaw && (
+        <UnderlinedTabs options={LAW_OPTIONS} value={law} onChange={draft.selectLaw} />
+      )}
       <View>
         <View style={[layout.row, { gap: spacing.md }]}>
           <CompanySummary
@@ -65,21 +67,17 @@ export function LetterForm({ target, kind }: Props): ReactElement {
         )}
         <SenderFields draft={draft} />
       </View>
-      {kind === 'erasure' && requestDetail !== undefined && (
-        <Notice tone="warning" icon="alert-circle-outline" title="This company asks for more">
-          <MarkupText markup={requestDetail} variant="caption" color="warning" />
-        </Notice>
-      )}
+      {kind === 'erasure' && <CompanyNotices companyId={target.companyId} />}
       <LetterPreview letter={draft.letter} />
-      {isConfirming && (
+      {deliveryMethod && (
         <SentConfirmationSheet
           target={{ ...target, accountIdentifier, recipientEmail: recipient.emailOverride }}
           letter={{
             kind,
             law,
-            recipient: isComplaint ? (authority?.name ?? null) : recipient.email,
+            recipient: isComplaint ? (authority?.name ?? null) : recipientEmail,
           }}
-          onClose={() => setIsConfirming(false)}
+          onClose={() => setDeliveryMethod(null)}
         />
       )}
       <DiscardGuard

@@ -8,6 +8,8 @@ export interface Recipient {
   catalogEmail: string | null
   /** The address to send to; null when there is none or `text` is invalid. */
   email: string | null
+  /** As `email`, but null for a blank field. */
+  typedEmail: string | null
   /** The value for the item's `recipientEmail`. */
   emailOverride: string | null
   isEdited: boolean
@@ -39,6 +41,7 @@ export function useRecipient(target: CleanupTarget): Recipient {
     text,
     catalogEmail,
     email: result.success ? (result.data ?? catalogEmail) : null,
+    typedEmail: result.data ?? null,
     emailOverride: getEmailOverride(text),
     isEdited: text !== initialText,
     isValid: result.success,

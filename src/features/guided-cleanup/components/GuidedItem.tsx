@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import type { CleanupItem } from '@/core/domain/cleanup/cleanup.types'
+import type { CleanupItem, CleanupState } from '@/core/domain/cleanup/cleanup.types'
 import { AppText } from '@/shared/components/AppText'
 import { Button, ButtonRow } from '@/shared/components/Button'
 import { CompanyTitle } from '@/shared/components/company/CompanyTitle'
@@ -12,6 +12,7 @@ import { ReminderNotice } from '@/shared/components/ReminderNotice'
 import { Section } from '@/shared/components/Section'
 import { formatNumber } from '@/shared/format/number'
 import { useChecklistActions } from '@/shared/hooks/useChecklistActions'
+import type { DoubleTapGuard } from '@/shared/hooks/useDoubleTapGuard'
 import { StackHeader } from '@/shared/layout/Headers'
 import { ScrollScreen } from '@/shared/layout/ScrollScreen'
 import { openComposer } from '@/shared/navigation'
@@ -22,10 +23,17 @@ interface Props {
   item: CleanupItem
   completedCount: number
   totalCount: number
+  tapGuard: DoubleTapGuard
   onSkip: () => void
 }
 
-export function GuidedItem({ item, completedCount, totalCount, onSkip }: Props): ReactElement {
+export function GuidedItem({
+  item,
+  completedCount,
+  totalCount,
+  tapGuard,
+  onSkip,
+}: Props): ReactElement {
   const company = useServices().catalog.findCompany(item.companyId)
   const { moveItem } = useChecklistActions()
   const requestProps = {
@@ -34,6 +42,11 @@ export function GuidedItem({ item, completedCount, totalCount, onSkip }: Props):
     onPress: () => openComposer(item.companyId),
   } as const
 
+  function selectState(state: CleanupState): void {
+    tapGuard.blockTaps()
+    moveItem(item, state)
+  }
+
   const footer = (
     <>
       {company?.deletionUrl ? (
@@ -41,23 +54,25 @@ export function GuidedItem({ item, completedCount, totalCount, onSkip }: Props):
       ) : (
         <Button {...requestProps} />
       )}
-      <ButtonRow>
-        <Button label="Skip" variant="secondary" isCompact onPress={onSkip} />
-        <Button
-          label="Requested"
-          icon="paper-plane-outline"
-          variant="secondary"
-          isCompact
-          onPress={() => moveItem(item, 'requested')}
-        />
-        <Button
-          label="Deleted"
-          icon="checkmark"
-          variant="secondary"
-          isCompact
-          onPress={() => moveItem(item, 'deleted')}
-        />
-      </ButtonRow>
+      <View style={{ pointerEvents: tapGuard.pointerEvents }}>
+        <ButtonRow>
+          <Button label="Skip" variant="secondary" isCompact onPress={onSkip} />
+          <Button
+            label="Requested"
+            icon="paper-plane-outline"
+            variant="secondary"
+            isCompact
+            onPress={() => selectState('requested')}
+          />
+          <Button
+            label="Deleted"
+            icon="checkmark"
+            variant="secondary"
+            isCompact
+            onPress={() => selectState('deleted')}
+          />
+        </ButtonRow>
+      </View>
     </>
   )
 

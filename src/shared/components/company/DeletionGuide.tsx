@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Company } from '@/core/domain/company/company.types'
+import { formatParentWarning } from '../../format/company'
 import { useSystemActions } from '../../hooks/useSystemActions'
 import { useServices } from '../../providers/AppContext'
 import { layout } from '../../theme'
@@ -15,10 +16,6 @@ import { DifficultyLabel } from './DifficultyLabel'
 
 interface Props {
   company: Company
-}
-
-function formatParentWarning(parentAccount: string): string {
-  return `Deleting can close your whole ${parentAccount} account.`
 }
 
 export function DeletionGuide({ company }: Props): ReactElement {
