@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test'
 import { chooseFile, scrollToHeading, tapControl, type Scenario } from './steps'
 
 /** Saves a backup, erases the checklist, and picks the backup for a restore. */
-export async function previewRestore(page: Page): Promise<void> {
+async function previewRestore(page: Page): Promise<void> {
   const download = page.waitForEvent('download')
   for (const name of ['Save a backup', 'Choose where to save', 'Erase checklist', 'Erase'])
     await tapControl(name)(page)

@@ -16,7 +16,7 @@ export interface RecordSet<Value> {
   valueSchema: z.ZodType<Value>
 }
 
-export function getShardName(key: string): string {
+function getShardName(key: string): string {
   const initial = key.charAt(0).toLowerCase()
   return /[a-z]/.test(initial) ? `${initial}.json` : '0.json'
 }

@@ -57,7 +57,7 @@ export function PopularServicesScreen(): ReactElement {
         <ServiceTile
           company={entry}
           status={selection.getStatus(entry.id)}
-          onToggle={() => selection.toggleTarget(entry.id)}
+          onToggle={selection.toggleTarget}
         />
       )
     }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { createContext, use, type ReactElement } from 'react'
 import { Text, type TextProps, type TextStyle } from 'react-native'
 import { textVariants, useTheme, type ColorName, type TextVariant } from '../theme'
 
@@ -13,6 +13,9 @@ export interface AppTextProps extends TextProps {
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.25, title: 1.5 }
 const NUMERIC_STYLE: TextStyle = { fontVariant: ['tabular-nums'] }
 
+/** Limits the font scale of every `AppText` below it. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined)
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -23,7 +26,7 @@ export function AppText({
   const { colors } = useTheme()
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={use(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant]}
       style={[textVariants[variant], { color: colors[color] }, isNumeric && NUMERIC_STYLE, style]}
       {...textProps}
     />

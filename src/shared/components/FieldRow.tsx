@@ -55,7 +55,9 @@ const useStyles = createStylesHook((colors) => ({
   row: { paddingVertical: spacing.xs, borderBottomWidth: 1, borderColor: colors.border },
   label: {
     minHeight: sizes.touchTarget,
-    flexShrink: 1,
+    flexGrow: 1,
+    flexBasis: '55%',
+    paddingVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
-import { createStylesHook, layout, radius, spacing } from '../theme'
+import { COMPACT_FONT_SCALE, createStylesHook, layout, radius, spacing } from '../theme'
 import { AppText } from './AppText'
 import { MarkupText } from './MarkupText'
 
@@ -33,7 +33,11 @@ export function NumberedSteps({ steps }: { steps: readonly string[] }): ReactEle
           key={index}
           isLast={index === steps.length - 1}
           marker={
-            <AppText variant="labelStrong" color="primary" maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="labelStrong"
+              color="primary"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {index + 1}
             </AppText>
           }

@@ -77,7 +77,7 @@ function PresentedSheet({ title, onClose, children }: PropsWithChildren<Props>):
           style={[layout.gutter, layout.stack, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <View style={styles.titleRow}>
-            <AppText role="heading" variant="figure" style={layout.fill}>
+            <AppText role="heading" variant="figure" style={styles.title}>
               {title}
             </AppText>
             <IconButton icon="close" label="Close" color="neutral" onPress={onClose} />
@@ -130,6 +130,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   handleArea: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
   handle: { width: 36, height: 4, borderRadius: radius.pill, backgroundColor: colors.border },
+  title: { flex: 1, paddingVertical: spacing.sm },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     height: 'auto',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs + 1,
-    borderRadius: radius.pill,
+    borderRadius: radius.card,
     borderWidth: 0,
   },
 })

@@ -20,6 +20,10 @@ export function formatEstimateNote({ category }: Company): string {
   return `Typical for ${plural}. We have no policy on file.`
 }
 
+export function formatScoreTitle(company: Company): string {
+  return isScoreEstimated(company) ? 'Estimated privacy risk' : 'Privacy risk'
+}
+
 /** The screen-reader text for a score. */
 export function formatScoreLabel(company: Company): string {
   const band = RISK_BAND_PRESENTATION[getRiskBand(company.riskScore)].label

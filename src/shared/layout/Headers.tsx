@@ -43,7 +43,7 @@ export function StackHeader({
             role="heading"
             variant="bodyStrong"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+
             style={layout.centeredText}
           >
             {title}

@@ -3,8 +3,9 @@ import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { MaxFontScaleContext } from '../components/AppText'
 import { useAppStore } from '../providers/AppContext'
-import { createStylesHook, layout, spacing } from '../theme'
+import { COMPACT_FONT_SCALE, createStylesHook, layout, spacing } from '../theme'
 import { SaveFailureNotice } from './SaveFailureNotice'
 import { ToastView } from './ToastView'
 
@@ -40,7 +41,7 @@ export function ScreenLayout({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {header}
+      <MaxFontScaleContext value={COMPACT_FONT_SCALE}>{header}</MaxFontScaleContext>
       {isFocused && <SaveFailureNotice />}
       <View style={layout.fill}>
         {children}
@@ -54,7 +55,7 @@ export function ScreenLayout({
               onFooterHeightChange?.(event.nativeEvent.layout.height - insets.bottom)
             }
           >
-            {footer}
+            <MaxFontScaleContext value={COMPACT_FONT_SCALE}>{footer}</MaxFontScaleContext>
           </View>
         </KeyboardStickyView>
       ) : null}

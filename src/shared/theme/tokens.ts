@@ -6,6 +6,9 @@ export const radius = { control: 12, card: 16, sheet: 24, pill: 999 } as const
 
 export const sizes = { touchTarget: 44, button: 52, row: 68 } as const
 
+/** The font scale limit for text in a fixed frame: a badge, a header or a pinned footer. */
+export const COMPACT_FONT_SCALE = 1.3
+
 export const fontFamilies = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',

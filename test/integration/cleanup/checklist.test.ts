@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library'
+import { DOUBLE_TAP_INTERVAL_MS } from '@/shared/hooks/useDoubleTapGuard'
 import { getChecklistRowLabels, sendLetter } from '../../support/checklist-actions'
 import { advanceTime, renderApp, START_TIME } from '../../support/render-app'
 import {
@@ -183,6 +184,7 @@ describe('Start cleanup', () => {
       expect(screen.getByText(`${index + 1} of 3`)).toBeOnTheScreen()
       expect(screen.getByRole('heading', { name })).toBeOnTheScreen()
       await pressControl('Requested')
+      await advanceTime(DOUBLE_TAP_INTERVAL_MS)
     }
     await pressControl('Back to cleanup')
     expect(screen.getByLabelText('Requested: 4')).toBeOnTheScreen()

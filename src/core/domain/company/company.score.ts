@@ -4,7 +4,7 @@ export const MAX_SENSITIVITY_POINTS = 60
 export const MAX_DIFFICULTY_POINTS = 40
 
 /** 0.4 × D, where D is 0, 40, 75 or 100. */
-export const DIFFICULTY_POINTS: Record<Difficulty, number> = {
+const DIFFICULTY_POINTS: Record<Difficulty, number> = {
   easy: 0,
   medium: 16,
   hard: 30,

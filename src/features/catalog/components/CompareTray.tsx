@@ -4,14 +4,21 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Company } from '@/core/domain/company/company.types'
 import { MAX_COMPARE_COUNT, MIN_COMPARE_COUNT } from '@/core/domain/settings/settings.schema'
-import { AppText } from '@/shared/components/AppText'
+import { AppText, MaxFontScaleContext } from '@/shared/components/AppText'
 import { Button } from '@/shared/components/Button'
 import { CompanyLogo } from '@/shared/components/company/CompanyLogo'
 import { Icon } from '@/shared/components/Icon'
 import { SHEET_ACCESSIBILITY_PROPS, SheetBackground } from '@/shared/components/Sheet'
 import { SpringPressable } from '@/shared/components/SpringPressable'
 import { useToggleCompare } from '@/shared/hooks/useCompareTray'
-import { createStylesHook, layout, radius, sizes, spacing } from '@/shared/theme'
+import {
+  COMPACT_FONT_SCALE,
+  createStylesHook,
+  layout,
+  radius,
+  sizes,
+  spacing,
+} from '@/shared/theme'
 
 const LOGO_SIZE = 36
 
@@ -31,41 +38,43 @@ export function CompareTray({ companies, onHeightChange }: Props): ReactElement 
       enableContentPanningGesture={false}
     >
       <BottomSheetView>
-        <View
-          style={styles.tray}
-          onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
-        >
-          {companies.map(({ id, name }) => (
-            <SpringPressable
-              key={id}
-              aria-label={`Remove ${name} from compare`}
-              onPress={() => toggleCompare(id)}
-              style={styles.slot}
-            >
-              <CompanyLogo companyId={id} name={name} size={LOGO_SIZE} />
-              <View style={styles.removeMark}>
-                <Icon name="close-circle" size={16} color="neutral" />
+        <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+          <View
+            style={styles.tray}
+            onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+          >
+            {companies.map(({ id, name }) => (
+              <SpringPressable
+                key={id}
+                aria-label={`Remove ${name} from compare`}
+                onPress={() => toggleCompare(id)}
+                style={styles.slot}
+              >
+                <CompanyLogo companyId={id} name={name} size={LOGO_SIZE} />
+                <View style={styles.removeMark}>
+                  <Icon name="close-circle" size={16} color="neutral" />
+                </View>
+              </SpringPressable>
+            ))}
+            {companies.length < MAX_COMPARE_COUNT && (
+              <View style={styles.emptySlot}>
+                <Icon name="add" size={16} color="neutral" />
               </View>
-            </SpringPressable>
-          ))}
-          {companies.length < MAX_COMPARE_COUNT && (
-            <View style={styles.emptySlot}>
-              <Icon name="add" size={16} color="neutral" />
+            )}
+            <AppText
+              variant="caption"
+              color="neutral"
+              style={styles.count}
+            >{`${companies.length} of ${MAX_COMPARE_COUNT}`}</AppText>
+            <View style={layout.shrink}>
+              <Button
+                label="Compare"
+                isDisabled={companies.length < MIN_COMPARE_COUNT}
+                onPress={() => router.navigate('/compare')}
+              />
             </View>
-          )}
-          <AppText
-            variant="caption"
-            color="neutral"
-            style={styles.count}
-          >{`${companies.length} of ${MAX_COMPARE_COUNT}`}</AppText>
-          <View style={layout.shrink}>
-            <Button
-              label="Compare"
-              isDisabled={companies.length < MIN_COMPARE_COUNT}
-              onPress={() => router.navigate('/compare')}
-            />
           </View>
-        </View>
+        </MaxFontScaleContext>
       </BottomSheetView>
     </BottomSheet>
   )

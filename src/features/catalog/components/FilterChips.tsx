@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { DIFFICULTIES } from '@/core/domain/company/company.types'
 import { Chip } from '@/shared/components/Chip'
@@ -11,14 +11,25 @@ export function FilterChips(): ReactElement {
   const { catalog } = useServices()
   const filters = useAppStore('search', (state) => state.filters)
   const toggleFilter = useAppStore('search', (state) => state.toggleFilter)
+  const scrollRef = useRef<ScrollView>(null)
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const selectedDataTypes = catalog
     .getDataTypes()
     .filter(({ id }) => filters.dataTypeIds.includes(id))
 
+  /** The row overflows a narrow screen, and a filter from Insights must not be out of view. */
+  function revealActiveChip(): void {
+    const hasLeadingChips = selectedDataTypes.length + filters.categories.length > 0
+    if (hasLeadingChips && filters.difficulties.length === 0) scrollRef.current?.scrollTo({ x: 0 })
+    if (!hasLeadingChips && filters.difficulties.at(-1) === 'impossible')
+      scrollRef.current?.scrollToEnd()
+  }
+
   return (
     <View>
       <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={revealActiveChip}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -43,6 +54,7 @@ export function FilterChips(): ReactElement {
           <Chip
             key={difficulty}
             label={DIFFICULTY_PRESENTATION[difficulty].label}
+            trailingIcon={filters.difficulties.includes(difficulty) ? 'close' : undefined}
             isChecked={filters.difficulties.includes(difficulty)}
             onPress={() => toggleFilter('difficulties', difficulty)}
           />

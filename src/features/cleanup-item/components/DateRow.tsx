@@ -1,11 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { useState, type ReactElement } from 'react'
 import { formatShortDate } from '@/core/domain/date/date.format'
 import { Chip } from '@/shared/components/Chip'
 import { FieldRow } from '@/shared/components/FieldRow'
 import type { IconName } from '@/shared/components/Icon'
 import { useAppStore, useServices } from '@/shared/providers/AppContext'
-import { layout } from '@/shared/theme'
 
 interface Props {
   icon: IconName
@@ -13,18 +11,9 @@ interface Props {
   date: Date | null
   minimumDate?: Date
   onSelect: (date: Date) => void
-  /** A control after the date. */
-  children?: ReactNode
 }
 
-export function DateRow({
-  icon,
-  label,
-  date,
-  minimumDate,
-  onSelect,
-  children,
-}: Props): ReactElement {
+export function DateRow({ icon, label, date, minimumDate, onSelect }: Props): ReactElement {
   const { DatePicker } = useServices()
   const today = useAppStore('clock', (state) => state.today)
   const [isPickerOpen, setIsPickerOpen] = useState(false)
@@ -33,14 +22,12 @@ export function DateRow({
   const dateText = date ? formatShortDate(date) : 'Pick a date'
   return (
     <FieldRow icon={icon} label={label}>
-      <View style={layout.tightRow}>
-        <Chip
-          label={dateText}
-          accessibilityLabel={`${label}: ${dateText}`}
-          onPress={() => setIsPickerOpen(true)}
-        />
-        {children}
-      </View>
+      <Chip
+        label={dateText}
+        accessibilityLabel={`${label}: ${dateText}`}
+        onPress={() => setIsPickerOpen(true)}
+      />
+
       {isPickerOpen && (
         <DatePicker
           title={label}

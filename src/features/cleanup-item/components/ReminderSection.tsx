@@ -2,8 +2,8 @@ import type { ReactElement } from 'react'
 import { setReminderDay } from '@/core/domain/cleanup/cleanup.model'
 import type { CleanupItem } from '@/core/domain/cleanup/cleanup.types'
 import { addDays } from '@/core/domain/date/date.calendar'
-import { IconButton } from '@/shared/components/IconButton'
 import { Section } from '@/shared/components/Section'
+import { TextButton } from '@/shared/components/TextButton'
 import { useAppStore } from '@/shared/providers/AppContext'
 import { DateRow } from './DateRow'
 
@@ -19,24 +19,27 @@ export function ReminderSection({ item }: { item: CleanupItem }): ReactElement {
   }
 
   return (
-    <Section title="Reminder" detail={remindersOn ? undefined : 'Off in Settings'}>
+    <Section
+      title="Reminder"
+      detail={remindersOn ? undefined : 'Off in Settings'}
+      accessory={
+        upcomingDate && (
+          <TextButton
+            icon="close"
+            label="Clear"
+            accessibilityLabel="Clear reminder"
+            onPress={() => selectDay(null)}
+          />
+        )
+      }
+    >
       <DateRow
         icon="notifications-outline"
         label="Remind me on"
         date={upcomingDate}
         minimumDate={addDays(today, 1)}
         onSelect={selectDay}
-      >
-        {upcomingDate && (
-          <IconButton
-            icon="close"
-            size={18}
-            color="neutral"
-            label="Clear reminder"
-            onPress={() => selectDay(null)}
-          />
-        )}
-      </DateRow>
+      />
     </Section>
   )
 }

@@ -4,7 +4,7 @@ import Animated, { useAnimatedProps } from 'react-native-reanimated'
 import Svg, { Circle } from 'react-native-svg'
 import { AppText } from '@/shared/components/AppText'
 import { useAnimatedNumber } from '@/shared/hooks/useAnimatedNumber'
-import { useTheme } from '@/shared/theme'
+import { COMPACT_FONT_SCALE, useTheme } from '@/shared/theme'
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle)
 const RING_SIZE = 120
@@ -54,7 +54,7 @@ export function ProgressRing({ percent }: { percent: number }): ReactElement {
         maxFontSizeMultiplier={1.1}
         style={styles.percent}
       >{`${percent}%`}</AppText>
-      <AppText variant="small" color="neutral" maxFontSizeMultiplier={1.3}>
+      <AppText variant="small" color="neutral" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         deleted
       </AppText>
     </View>

@@ -10,7 +10,7 @@ import { AppText } from '@/shared/components/AppText'
 import { Icon, type IconName } from '@/shared/components/Icon'
 import { STATE_PRESENTATION } from '@/shared/format/presentation'
 import { openCleanupItem } from '@/shared/navigation'
-import { createStylesHook, spacing, useTheme, type Tone } from '@/shared/theme'
+import { COMPACT_FONT_SCALE, createStylesHook, spacing, useTheme, type Tone } from '@/shared/theme'
 import { ItemRow } from './ItemRow'
 
 const ACTION_WIDTH = 96
@@ -86,7 +86,7 @@ function SwipeAction({
   return (
     <View aria-hidden style={[styles.action, { backgroundColor: colors[tone] }]}>
       <Icon name={icon} color="onPrimary" />
-      <AppText variant="small" color="onPrimary" maxFontSizeMultiplier={1.3}>
+      <AppText variant="small" color="onPrimary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}
       </AppText>
     </View>

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { isScoreEstimated } from '@/core/domain/company/company.model'
 import {
   getRiskBand,
   getScoreBreakdown,
@@ -15,7 +14,7 @@ import { Icon } from '@/shared/components/Icon'
 import { ProgressBar } from '@/shared/components/ProgressBar'
 import { SpringPressable } from '@/shared/components/SpringPressable'
 import { Tag } from '@/shared/components/Tag'
-import { formatScoreLabel } from '@/shared/format/company'
+import { formatScoreLabel, formatScoreTitle } from '@/shared/format/company'
 import { RISK_BAND_PRESENTATION } from '@/shared/format/presentation'
 import { layout } from '@/shared/theme'
 import { ScoreSheet } from './ScoreSheet'
@@ -34,7 +33,7 @@ export function ScoreCard({ company }: { company: Company }): ReactElement {
       >
         <View style={layout.tightRow}>
           <AppText variant="label" color="neutral">
-            {isScoreEstimated(company) ? 'Estimated privacy risk' : 'Privacy risk'}
+            {formatScoreTitle(company)}
           </AppText>
           <Icon name="information-circle-outline" size={16} color="neutral" />
         </View>

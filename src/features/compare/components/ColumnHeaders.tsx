@@ -6,7 +6,7 @@ import { CompanyLogo } from '@/shared/components/company/CompanyLogo'
 import { IconButton } from '@/shared/components/IconButton'
 import { SpringPressable } from '@/shared/components/SpringPressable'
 import { openCompany } from '@/shared/navigation'
-import { createStylesHook, layout, radius, spacing } from '@/shared/theme'
+import { COMPACT_FONT_SCALE, createStylesHook, layout, radius, spacing } from '@/shared/theme'
 
 interface Props {
   companies: Company[]
@@ -28,7 +28,7 @@ export function ColumnHeaders({ companies, onRemove }: Props): ReactElement {
             <AppText
               variant="labelStrong"
               numberOfLines={3}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={layout.centeredText}
             >
               {name}

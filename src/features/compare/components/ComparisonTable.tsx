@@ -9,14 +9,14 @@ import { Section } from '@/shared/components/Section'
 import { formatScoreLabel } from '@/shared/format/company'
 import { DIFFICULTY_PRESENTATION } from '@/shared/format/presentation'
 import { useServices } from '@/shared/providers/AppContext'
-import { layout } from '@/shared/theme'
+import { COMPACT_FONT_SCALE, layout } from '@/shared/theme'
 import { ComparisonRow, type Cell } from './ComparisonRow'
 
 const YES_CELL: Cell = { content: <Icon name="checkmark-circle" color="text" />, text: 'yes' }
 const UNKNOWN_CELL: Cell = { content: <AppText color="neutral">–</AppText>, text: 'not on record' }
 const ESTIMATED_CELL: Cell = {
   content: (
-    <AppText variant="small" color="neutral" maxFontSizeMultiplier={1.3}>
+    <AppText variant="small" color="neutral" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
       Estimated
     </AppText>
   ),

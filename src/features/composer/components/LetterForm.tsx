@@ -53,7 +53,7 @@ export function LetterForm({ target, kind }: Props): ReactElement {
         <UnderlinedTabs options={LAW_OPTIONS} value={law} onChange={draft.selectLaw} />
       )}
       <View>
-        <View style={[layout.row, { gap: spacing.md }]}>
+        <View style={[layout.row, { gap: spacing.md, paddingVertical: spacing.xs }]}>
           <CompanySummary
             companyId={target.companyId}
             name={target.companyName}

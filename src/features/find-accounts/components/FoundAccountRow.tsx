@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import type { FoundAccount } from '@/core/domain/login/login.types'
 import { AppText } from '@/shared/components/AppText'
 import { CompanySummary } from '@/shared/components/company/CompanySummary'
@@ -20,10 +20,10 @@ const STATUS_ICONS = {
 interface Props {
   account: FoundAccount
   status: SelectionStatus
-  onToggle: () => void
+  onToggle: (companyId: string) => void
 }
 
-export function FoundAccountRow({
+export const FoundAccountRow = memo(function FoundAccountRow({
   account: { target, company, usernames },
   status,
   onToggle,
@@ -44,7 +44,7 @@ export function FoundAccountRow({
       aria-label={labelParts.filter(Boolean).join(', ')}
       aria-checked={status === 'selected'}
       isDisabled={isInCleanup}
-      onPress={onToggle}
+      onPress={() => onToggle(target.companyId)}
     >
       <Icon {...STATUS_ICONS[status]} size={24} />
       <CompanySummary companyId={target.companyId} name={target.companyName}>
@@ -63,4 +63,4 @@ export function FoundAccountRow({
       {company && <ScoreBadge company={company} />}
     </Row>
   )
-}
+})

@@ -32,11 +32,7 @@ export function ImportResults({ accounts }: { accounts: FoundAccount[] }): React
             </AppText>
           </View>
         )}
-        <FoundAccountRow
-          account={account}
-          status={getStatus(companyId)}
-          onToggle={() => toggleTarget(companyId)}
-        />
+        <FoundAccountRow account={account} status={getStatus(companyId)} onToggle={toggleTarget} />
       </>
     )
   }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Company } from '@/core/domain/company/company.types'
 import { AppText } from '@/shared/components/AppText'
@@ -11,10 +11,14 @@ import type { SelectionStatus } from '../hooks/useSelection'
 interface Props {
   company: Company
   status: SelectionStatus
-  onToggle: () => void
+  onToggle: (companyId: string) => void
 }
 
-export function ServiceTile({ company: { id, name }, status, onToggle }: Props): ReactElement {
+export const ServiceTile = memo(function ServiceTile({
+  company: { id, name },
+  status,
+  onToggle,
+}: Props): ReactElement {
   const styles = useStyles()
   const isInCleanup = status === 'in-cleanup'
   return (
@@ -23,7 +27,7 @@ export function ServiceTile({ company: { id, name }, status, onToggle }: Props):
       aria-label={isInCleanup ? `${name}, In cleanup` : name}
       aria-checked={status === 'selected'}
       disabled={isInCleanup}
-      onPress={onToggle}
+      onPress={() => onToggle(id)}
       style={[styles.tile, status === 'selected' && styles.selectedTile]}
     >
       <View style={isInCleanup && styles.dimmed}>
@@ -44,7 +48,7 @@ export function ServiceTile({ company: { id, name }, status, onToggle }: Props):
       )}
     </SpringPressable>
   )
-}
+})
 
 const useStyles = createStylesHook((colors) => ({
   tile: {

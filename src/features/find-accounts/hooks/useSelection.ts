@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import type { CleanupTarget } from '@/core/domain/cleanup/cleanup.types'
 import { useAppStore } from '@/shared/providers/AppContext'
 
@@ -19,6 +19,14 @@ export function useSelection(targets: readonly CleanupTarget[]): Selection {
   const selectableTargets = targets.filter(({ companyId }) => !checklist.has(companyId))
   const selectedTargets = selectableTargets.filter(({ companyId }) => selectedIds.has(companyId))
 
+  const toggleTarget = useCallback((companyId: string) => {
+    setSelectedIds((currentIds) => {
+      const nextIds = new Set(currentIds)
+      if (!nextIds.delete(companyId)) nextIds.add(companyId)
+      return nextIds
+    })
+  }, [])
+
   return {
     selectedTargets,
     selectableCount: selectableTargets.length,
@@ -26,13 +34,7 @@ export function useSelection(targets: readonly CleanupTarget[]): Selection {
       if (checklist.has(companyId)) return 'in-cleanup'
       return selectedIds.has(companyId) ? 'selected' : 'unselected'
     },
-    toggleTarget(companyId) {
-      setSelectedIds((currentIds) => {
-        const nextIds = new Set(currentIds)
-        if (!nextIds.delete(companyId)) nextIds.add(companyId)
-        return nextIds
-      })
-    },
+    toggleTarget,
     toggleAll() {
       const areAllSelected = selectedTargets.length === selectableTargets.length
       setSelectedIds(

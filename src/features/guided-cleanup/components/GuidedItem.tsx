@@ -5,7 +5,6 @@ import { AppText } from '@/shared/components/AppText'
 import { Button, ButtonRow } from '@/shared/components/Button'
 import { CompanyTitle } from '@/shared/components/company/CompanyTitle'
 import { DeletionGuide, DeletionPageButton } from '@/shared/components/company/DeletionGuide'
-import { ScoreBadge } from '@/shared/components/company/ScoreBadge'
 import { MenuRow } from '@/shared/components/MenuRow'
 import { ProgressBar } from '@/shared/components/ProgressBar'
 import { ReminderNotice } from '@/shared/components/ReminderNotice'
@@ -17,7 +16,7 @@ import { StackHeader } from '@/shared/layout/Headers'
 import { ScrollScreen } from '@/shared/layout/ScrollScreen'
 import { openComposer } from '@/shared/navigation'
 import { useServices } from '@/shared/providers/AppContext'
-import { layout } from '@/shared/theme'
+import { RiskTag } from './RiskTag'
 
 interface Props {
   item: CleanupItem
@@ -85,16 +84,13 @@ export function GuidedItem({
     >
       <ProgressBar fraction={(completedCount + 1) / totalCount} />
       <ReminderNotice />
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <CompanyTitle
-            companyId={item.companyId}
-            name={item.companyName}
-            caption={item.accountIdentifier || (item.companyDomain ?? 'Not in the catalog')}
-          />
-        </View>
-        {company && <ScoreBadge company={company} />}
-      </View>
+
+      <CompanyTitle
+        companyId={item.companyId}
+        name={item.companyName}
+        caption={item.accountIdentifier || (item.companyDomain ?? 'Not in the catalog')}
+      />
+      {company && <RiskTag company={company} />}
       {company ? (
         <DeletionGuide company={company} />
       ) : (

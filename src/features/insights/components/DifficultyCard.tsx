@@ -58,7 +58,7 @@ export function DifficultyCard({
                   {label}
                 </AppText>
               </View>
-              <AppText variant="bodyStrong">{`${percent}%`}</AppText>
+              <AppText variant="labelStrong">{`${percent.toFixed(1)}%`}</AppText>
             </SpringPressable>
           )
         })}

@@ -5,17 +5,14 @@ import { isScoreEstimated } from '@/core/domain/company/company.model'
 import { getRiskBand } from '@/core/domain/company/company.score'
 import type { Company } from '@/core/domain/company/company.types'
 import { RISK_BAND_PRESENTATION } from '../../format/presentation'
-import { radius, spacing, useTheme } from '../../theme'
+import { COMPACT_FONT_SCALE, radius, spacing, useTheme } from '../../theme'
 import { AppText } from '../AppText'
-
-/** A badge shares its row with a name, so it scales less than body text. */
-const MAX_FONT_SCALE = 1.3
 
 export function ScoreBadge({ company }: { company: Company }): ReactElement {
   const { colors } = useTheme()
   const { label, tone } = RISK_BAND_PRESENTATION[getRiskBand(company.riskScore)]
   const isEstimated = isScoreEstimated(company)
-  const textProps = { color: tone, maxFontSizeMultiplier: MAX_FONT_SCALE }
+  const textProps = { color: tone, maxFontSizeMultiplier: COMPACT_FONT_SCALE }
   return (
     <Badge
       value={
