@@ -48,21 +48,27 @@ export const EXPORT_STEPS = {
     'Open **Settings**, then **Vault**.',
     'Choose **Export vault**, as **.csv** or unencrypted **.json**.',
   ],
-  '1Password': ['In the desktop app choose **Export** from the menu.', 'Pick **CSV** or **1PUX**.'],
+  '1Password': [
+    'In the app on a computer, open the **File** or **…** menu.',
+    'Choose **Export**, your account, then **CSV** or **1PUX**.',
+  ],
   LastPass: ['In your vault on a computer, open **Advanced Options**.', 'Choose **Export**.'],
   KeePass: [
     'On a computer, open the **File** or **Database** menu.',
-    'Choose **Export**, then **CSV**.',
+    'Choose **Export**, then **KeePass CSV (1.x)** or **CSV File**.',
   ],
   'Proton Pass': [
-    'In the web or desktop app, open **Settings**, then **Export**.',
+    'On a computer, open **Settings**, then **Export**.',
     'Pick **CSV**, or **ZIP** without encryption.',
   ],
   Dashlane: [
-    'In the web app, open **Settings**, then **Export data**.',
-    'Choose **Export to CSV**.',
+    'Open **Settings**, then **General**.',
+    'Choose **Export data to CSV**. You only need **credentials.csv**.',
   ],
-  NordPass: ['Open **Settings**.', 'Choose **Export items**.'],
+  NordPass: [
+    'On a computer, open **Settings**.',
+    'Under **Import and Export**, choose **Export Items**.',
+  ],
 } satisfies Record<string, string[]>
 
 export type PasswordManager = keyof typeof EXPORT_STEPS
