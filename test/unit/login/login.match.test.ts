@@ -9,26 +9,10 @@ import type { Company } from '@/core/domain/company/company.types'
 import { createContactIndex } from '@/core/domain/company/contact.search'
 import { matchLogins } from '@/core/domain/login/login.match'
 import type { FoundAccount } from '@/core/domain/login/login.types'
+import { buildCompany } from '../support/builders'
 
 function createCompany(id: string, riskScore: number, domains: string[]): Company {
-  return {
-    id,
-    name: id,
-    category: 'Other',
-    domain: domains[0]!,
-    domains,
-    dataTypeIds: [],
-    estimatedDataTypeIds: [],
-    difficulty: 'easy',
-    difficultyNotes: '',
-    steps: [],
-    hasSpecificGuide: false,
-    deletionUrl: null,
-    privacyEmail: null,
-    riskScore,
-    jurisdictions: [],
-    isPopular: false,
-  }
+  return buildCompany(id, { riskScore, domains })
 }
 
 const lowRiskCompany = createCompany('company1', 10, ['low.example'])
