@@ -61,7 +61,10 @@ export const CATALOG_SCENARIOS: Record<string, Scenario> = {
   'composer-filled': ['/request/spotify', tapControl('CCPA', 'tab'), ...fillSender],
   'composer-keyboard': ['/request/spotify', reserveKeyboardSpace, ...fillSender],
   'composer-broker': ['/request/acxiom'],
-  'composer-requirements': ['/request/123rf'],
+  'composer-requirements': [
+    '/request/123rf',
+    (page) => page.getByText('Add anything missing').scrollIntoViewIfNeeded(),
+  ],
   'composer-no-email': ['/request/4pda'],
   'composer-invalid-email': [
     '/request/4pda',

@@ -103,6 +103,7 @@ export const CLEANUP_SCENARIOS: Record<string, Scenario> = {
     importLogins,
     tapControl('Select all'),
     scrollToHeading('Choose what to close'),
+    scrollToHeading('Not in the catalog'),
   ],
 
   'guided-item': ['/start-cleanup?sample=mixed'],

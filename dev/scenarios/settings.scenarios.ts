@@ -7,6 +7,7 @@ async function previewRestore(page: Page): Promise<void> {
   const download = page.waitForEvent('download')
   for (const name of ['Save a backup', 'Choose where to save', 'Erase checklist', 'Erase'])
     await tapControl(name)(page)
+  await page.getByText('Checklist erased').waitFor({ state: 'hidden' })
   await chooseFile('Restore a backup', await readFile(await (await download).path(), 'utf8'))(page)
 }
 

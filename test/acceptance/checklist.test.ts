@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library'
+import { DOUBLE_TAP_INTERVAL_MS } from '@/shared/hooks/useDoubleTapGuard'
 import { createFakes } from '../fakes'
 import { findCompany, getCompany } from '../support/catalog-records'
 import { pressCompany } from '../support/catalog-screen'
-import { relaunchApp, renderApp } from '../support/render-app'
+import { advanceTime, relaunchApp, renderApp } from '../support/render-app'
 import { pressControl, pressTab, searchCatalog, swipeRow, typeText } from '../support/user-actions'
 
 const DAY_MS = 24 * 60 * 60 * 1000
@@ -113,6 +114,7 @@ test('10. Offline use: browsing, Insights and checklist edits make no request', 
   await pressControl('Spotify, To Do')
   await typeText('Notes', 'Ticket 1234')
   await pressControl('Mark as Requested')
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS)
   await pressControl('Mark as Deleted')
   await pressControl('Back')
 

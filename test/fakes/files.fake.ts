@@ -24,7 +24,7 @@ export class FakeFiles implements FilesPort {
   }
 
   async shareJsonFile(fileName: string, json: string) {
-    this.sharedFiles.push({ fileName, json })
+    this.sharedFiles = [{ fileName, json }]
   }
 
   async deleteSharedFiles() {

@@ -16,7 +16,6 @@ export function buildAuthorities(catalog: Catalog): Authority[] {
       country: record.country,
       region: record.region ?? null,
       formUrl: record.formUrl ?? null,
-      websiteUrl: record.websiteUrl ?? null,
       email: record.email ?? null,
     })
   }

@@ -2,7 +2,7 @@ import type { SimpleIcon } from 'simple-icons'
 import { getDomain } from 'tldts'
 
 import type { CompanyLogo } from '@/core/domain/company/company.types'
-import { foldText, splitWords } from '@/core/domain/text/text.fold'
+import { compactText } from '@/core/domain/text/text.fold'
 
 import { CatalogError } from '../catalog-error'
 import { groupByKeys } from '../collections'
@@ -19,10 +19,6 @@ const PERMITTED_LICENSES = ['CC0-1.0', 'Unlicense']
 
 function isPermitted(icon: Icon): boolean {
   return !icon.license || PERMITTED_LICENSES.includes(icon.license.type)
-}
-
-function getNameKey(name: string): string {
-  return splitWords(foldText(name)).join('')
 }
 
 function matchesDomain(icon: Icon, listing: Listing): boolean {
@@ -49,12 +45,12 @@ export function buildLogos(
   icons: Icon[]
 ): { logos: Record<string, CompanyLogo>; warnings: string[] } {
   const permittedIcons = icons.filter(isPermitted)
-  const iconsByName = groupByKeys(permittedIcons, (icon) => [getNameKey(icon.title)])
+  const iconsByName = groupByKeys(permittedIcons, (icon) => [compactText(icon.title)])
   const logos: Record<string, CompanyLogo> = {}
   const warnings: string[] = []
   for (const listing of listings) {
     const slug = corrections.get(listing.id)
-    const nameMatches = iconsByName.get(getNameKey(listing.name)) ?? []
+    const nameMatches = iconsByName.get(compactText(listing.name)) ?? []
     const icon =
       slug === undefined
         ? nameMatches.find((match) => matchesDomain(match, listing))

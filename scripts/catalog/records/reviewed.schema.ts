@@ -42,7 +42,7 @@ export type Profile = z.infer<typeof profileSchema>
 
 const acceptedPolicySchema = z.strictObject({
   sourceHash: hashField,
-  url: httpsUrlField.nullable(),
+  url: httpsUrlField,
   date: dateField,
   companyIds: z.array(idField),
   brokerDomain: hostField.optional(),

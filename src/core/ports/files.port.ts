@@ -8,7 +8,7 @@ export interface FilesPort {
   pickFile(): Promise<PickedFile | null>
   /** Deletes every copy that `pickFile` left in the cache. */
   deletePickedFiles(): Promise<void>
-  /** Writes `json` to a temporary file and opens the share sheet. The file outlives the call. */
+  /** Shares `json` as a temporary file, which replaces the previous one and outlives the call. */
   shareJsonFile(fileName: string, json: string): Promise<void>
   /** Deletes every file that `shareJsonFile` wrote. */
   deleteSharedFiles(): Promise<void>

@@ -28,7 +28,7 @@ export function AddCompanyScreen(): ReactElement {
       footer={<Button label="Add to cleanup" icon="add" onPress={submitForm} />}
     >
       <AppText variant="caption" color="neutral">
-        Any company gets letters, deadlines and reminders. It has no score or guide.
+        You get letters, deadlines and reminders for it, but no score or guide.
       </AppText>
       <View>
         <TextField

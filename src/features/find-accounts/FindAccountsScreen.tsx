@@ -32,7 +32,7 @@ export function FindAccountsScreen(): ReactElement {
       <MessageView
         icon="key-outline"
         title="Which accounts have you forgotten?"
-        message="Get a list, ranked by privacy risk, and choose what to close."
+        message="Choose what to close, and get a plan ranked by privacy risk."
       >
         {METHODS.map(({ route, icon, label, description }) => (
           <SpringPressable

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native'
 import { createCatalogTarget } from '@/core/domain/cleanup/cleanup.target'
 import { sortByName } from '@/core/domain/company/company.model'
 import { CATEGORIES, type Category, type Company } from '@/core/domain/company/company.types'
+import { AppText } from '@/shared/components/AppText'
 import { ScreenList } from '@/shared/components/ScreenList'
 import { SectionTitle } from '@/shared/components/Section'
 import { StackHeader } from '@/shared/layout/Headers'
@@ -81,6 +82,11 @@ export function PopularServicesScreen(): ReactElement {
         overrideItemLayout={(itemLayout, entry) => {
           itemLayout.span = typeof entry === 'string' ? columnCount : 1
         }}
+        ListHeaderComponent={
+          <AppText variant="caption" color="neutral" style={{ paddingHorizontal: spacing.sm }}>
+            Tap each one where you have an account to close.
+          </AppText>
+        }
         renderItem={renderEntry}
         contentContainerStyle={{ paddingHorizontal: spacing.sm, paddingBottom: spacing.lg }}
       />

@@ -6,7 +6,7 @@ export const IMPORT_ERROR_TEXTS: Record<ImportErrorCode, { title: string; messag
     title: 'This export is encrypted',
     message: 'Export again without a password, as CSV if you can.',
   },
-  'no-address-column': {
+  'no-url-column': {
     title: 'No website column in this file',
     message: 'Offboard needs a column named URL, Web Site or login_uri.',
   },
@@ -18,7 +18,10 @@ export const IMPORT_ERROR_TEXTS: Record<ImportErrorCode, { title: string; messag
     title: 'This file is too large',
     message: 'The limit is 25 MB, unpacked. Export as CSV, without attachments.',
   },
-  damaged: { title: 'This file is damaged or cut short', message: 'Export your passwords again.' },
+  malformed: {
+    title: 'This file is damaged or cut short',
+    message: 'Export your passwords again.',
+  },
   'unsupported-encoding': {
     title: 'This file is saved as UTF-16',
     message: 'Save it as CSV UTF-8, or export it again.',

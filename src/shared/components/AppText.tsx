@@ -10,7 +10,11 @@ export interface AppTextProps extends TextProps {
 }
 
 /** Text that is already large scales less, as the system's own titles do. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.25, title: 1.5 }
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.25,
+  headline: 1.25,
+  title: 1.5,
+}
 const NUMERIC_STYLE: TextStyle = { fontVariant: ['tabular-nums'] }
 
 /** Limits the font scale of every `AppText` below it. */

@@ -37,7 +37,12 @@ export function Button({
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, isCompact && styles.compact, { backgroundColor: colors[background] }]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        { backgroundColor: colors[background] },
+        variant === 'surface' && { borderWidth: 1, borderColor: colors.border },
+      ]}
     >
       {icon && <Icon name={icon} size={18} color={foreground} />}
       <AppText

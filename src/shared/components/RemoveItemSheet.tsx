@@ -22,7 +22,7 @@ export function RemoveItemSheet({ item, onRemoved, onClose }: Props): ReactEleme
   return (
     <ConfirmationSheet
       title={`Remove ${item.companyName}?`}
-      message="Its history, notes and reminder leave your checklist. Your account there is not affected."
+      message={`This removes its history, notes and reminder. Your ${item.companyName} account isn't affected.`}
       confirmLabel="Remove"
       isDestructive
       onConfirm={removeItem}

@@ -40,6 +40,15 @@ function RecoveryActions(): ReactElement | null {
           onPress={() => resolveCorruption('keep-readable')}
         />
       )}
+      {readableItems.length > 0 && (
+        <AppText
+          variant="caption"
+          color="danger"
+          style={[layout.centeredText, { paddingTop: spacing.lg }]}
+        >
+          A reset erases the readable items too, and can’t be undone.
+        </AppText>
+      )}
       <Button
         label="Reset checklist"
         variant="destructive"

@@ -1,7 +1,6 @@
 import { isScoreEstimated } from '@/core/domain/company/company.model'
-import { getRiskBand } from '@/core/domain/company/company.score'
 import type { Category, Company } from '@/core/domain/company/company.types'
-import { DIFFICULTY_PRESENTATION, RISK_BAND_PRESENTATION } from './presentation'
+import { DIFFICULTY_PRESENTATION, getRiskPresentation } from './presentation'
 
 const CATEGORY_PLURALS: Partial<Record<Category, string>> = {
   'AI tools': 'AI tools',
@@ -26,7 +25,7 @@ export function formatScoreTitle(company: Company): string {
 
 /** The screen-reader text for a score. */
 export function formatScoreLabel(company: Company): string {
-  const band = RISK_BAND_PRESENTATION[getRiskBand(company.riskScore)].label
+  const band = getRiskPresentation(company.riskScore).label
   return `${isScoreEstimated(company) ? 'estimated risk' : 'risk'} ${company.riskScore}, ${band}`
 }
 

@@ -1,4 +1,4 @@
-import { getItemDeadline } from '@/core/domain/cleanup/cleanup.status'
+import { getItemDeadline, isRefused } from '@/core/domain/cleanup/cleanup.status'
 import type { CleanupItem } from '@/core/domain/cleanup/cleanup.types'
 import { countDaysBetween } from '@/core/domain/date/date.calendar'
 import type { Tone } from '../theme'
@@ -15,9 +15,11 @@ export interface RequestCountdown {
 /** Returns null unless the item is Requested. Without a law it counts days waiting. */
 export function getRequestCountdown(item: CleanupItem, today: Date): RequestCountdown | null {
   if (item.state !== 'requested' || item.requestedAt === null) return null
+  const date = new Date(item.requestedAt)
+  if (isRefused(item)) return { label: 'Refused', tone: 'warning', dateLabel: 'Requested', date }
+
   const deadline = getItemDeadline(item)
   if (deadline === null) {
-    const date = new Date(item.requestedAt)
     const dayCount = Math.max(0, countDaysBetween(date, today))
     return {
       label: dayCount === 0 ? 'Waiting' : `${formatCount(dayCount, 'day')} waiting`,

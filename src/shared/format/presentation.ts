@@ -1,4 +1,5 @@
 import type { CleanupState } from '@/core/domain/cleanup/cleanup.types'
+import { getRiskBand } from '@/core/domain/company/company.score'
 import type { Difficulty, RiskBand, Tier } from '@/core/domain/company/company.types'
 import { LAW_LABELS } from '@/core/domain/request/request.labels'
 import { LAWS } from '@/core/domain/request/request.types'
@@ -17,10 +18,14 @@ export const DIFFICULTY_PRESENTATION: Record<Difficulty, Presentation> = {
   impossible: { label: 'Impossible', tone: 'impossible' },
 }
 
-export const RISK_BAND_PRESENTATION: Record<RiskBand, Presentation> = {
+const RISK_BAND_PRESENTATION: Record<RiskBand, Presentation> = {
   low: { label: 'Low', tone: 'success' },
   moderate: { label: 'Moderate', tone: 'warning' },
   high: { label: 'High', tone: 'danger' },
+}
+
+export function getRiskPresentation(riskScore: number): Presentation {
+  return RISK_BAND_PRESENTATION[getRiskBand(riskScore)]
 }
 
 export const RISK_BAND_RANGES = '0–33 is Low, 34–66 Moderate and 67–100 High.'

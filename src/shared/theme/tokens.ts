@@ -23,6 +23,12 @@ export const textVariants = {
     lineHeight: 56,
     letterSpacing: -1.5,
   },
+  headline: {
+    fontFamily: fontFamilies.extrabold,
+    fontSize: 40,
+    lineHeight: 50,
+    letterSpacing: -0.8,
+  },
   title: { fontFamily: fontFamilies.extrabold, fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },
   figure: { fontFamily: fontFamilies.semibold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   heading: { fontFamily: fontFamilies.semibold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },

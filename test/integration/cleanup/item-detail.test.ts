@@ -90,7 +90,7 @@ describe('Reopen', () => {
     expect(fakes.notifications.getFollowUpDates()).toEqual([new Date(2027, 1, 17, 9)])
   })
 
-  test('stamps a null requestedAt', async () => {
+  test('sets a null requestedAt', async () => {
     await openItem(markAsDeleted(createTodoItem('spotify')))
     await pressControl('Reopen')
     expect(screen.getByText('Requested 1 February 2027')).toBeOnTheScreen()

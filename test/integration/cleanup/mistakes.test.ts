@@ -102,3 +102,9 @@ test('a typed name that the catalog has leads to that company', async () => {
   await pressControl(/^Spotify, Music/)
   expect(screen).toHavePathname('/company/spotify')
 })
+
+test('a refused request is not shown as late after its deadline', async () => {
+  jest.setSystemTime(new Date(2027, 3, 1))
+  await renderAppWithItems('/cleanup', [createRefusedItem()])
+  expect(screen.getByLabelText('Spotify, Requested, Requested 10 Jan, Refused')).toBeOnTheScreen()
+})

@@ -122,7 +122,7 @@ describe(PROMPT, () => {
   test('a request to a new recipient restarts the deadline', async () => {
     const item = createRequestedItem('spotify', RECENT_REQUEST_TIME)
     const fakes = await renderAppWithItems('/item/spotify', [item])
-    await pressControl('The address was wrong')
+    await pressControl('Wrong address')
     await typeText('Send to', 'legal@example.com')
     await sendLetter()
 

@@ -84,7 +84,7 @@ describe('planRestore', () => {
   })
 })
 
-describe('the legal clock after a restore', () => {
+describe('the response period after a restore', () => {
   const swipedItem = transitionItem(buildItem(), 'requested', laterContext)
 
   it.each([

@@ -90,7 +90,7 @@ export function addPolicy(
 ): void {
   catalog.policies.set(`${id}.example`, {
     sourceHash: SOURCE_HASH,
-    url: null,
+    url: 'https://example.com/privacy',
     date: '2024-12-01',
     companyIds: [id],
     dataTypeIds,

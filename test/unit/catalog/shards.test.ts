@@ -35,7 +35,13 @@ it.each([
 })
 
 it('names the field of a malformed policy label', () => {
-  const label = { sourceHash: SOURCE_HASH, url: null, date: 2024, companyIds: [], dataTypeIds: [] }
+  const label = {
+    sourceHash: SOURCE_HASH,
+    url: 'https://example.com/privacy',
+    date: 2024,
+    companyIds: [],
+    dataTypeIds: [],
+  }
   writeJson(join(directory, 'policies/a.json'), { 'acme.example': label })
   expect(() => readShards(directory, RECORD_SETS.policies)).toThrow('a.json: acme.example.date: ')
 })

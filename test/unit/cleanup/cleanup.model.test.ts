@@ -48,7 +48,7 @@ describe('transitionItem', () => {
     expect(transitionItem(item, to, context)).toBe(item)
   })
 
-  it('stamps requestedAt and a reminder, but no law, on entering Requested', () => {
+  it('sets requestedAt and a reminder, but no law, on entering Requested', () => {
     expect(transitionItem(buildItem(), 'requested', context)).toMatchObject({
       requestedAt: NOW,
       reminderAt: toTimestamp('2027-01-24T12:00'),
@@ -90,7 +90,7 @@ describe('Reopen', () => {
     })
   })
 
-  it('stamps a null requestedAt', () => {
+  it('sets a null requestedAt', () => {
     const item = transitionItem({ ...deletedItem, requestedAt: null }, 'requested', context)
     expect(item.requestedAt).toBe(NOW)
   })

@@ -30,24 +30,24 @@ const NEW_CLOCK = {
 const NEW_RECIPIENT_LETTER = { ...ERASURE_LETTER, recipient: 'dpo@example.com' }
 
 describe('recordLetter', () => {
-  it('starts the clock with the first request', () => {
+  it('starts the response period with the first request', () => {
     expect(recordLetter(buildItem(), ERASURE_LETTER, context)).toMatchObject({
       state: 'requested',
       ...NEW_CLOCK,
     })
   })
 
-  it('starts the clock with a first request that has no recipient', () => {
+  it('starts the response period with a first request that has no recipient', () => {
     const letter = { ...ERASURE_LETTER, recipient: null }
     expect(recordLetter(buildItem(), letter, context)).toMatchObject(NEW_CLOCK)
   })
 
-  it('starts the clock at the letter, not at an earlier swipe', () => {
+  it('starts the response period at the letter, not at an earlier swipe', () => {
     const swipedItem = transitionItem(buildItem(), 'requested', createContext('2027-01-02T09:00'))
     expect(recordLetter(swipedItem, ERASURE_LETTER, context)).toMatchObject(NEW_CLOCK)
   })
 
-  it('restarts the clock under the law of a request to a new recipient', () => {
+  it('restarts the response period under the law of a request to a new recipient', () => {
     const letter: SentLetter = { ...NEW_RECIPIENT_LETTER, law: 'ccpa' }
     expect(recordLetter(buildRequestedItem(), letter, context)).toMatchObject({
       ...NEW_CLOCK,
@@ -55,7 +55,7 @@ describe('recordLetter', () => {
     })
   })
 
-  it('clears the extension when the clock restarts', () => {
+  it('clears the extension when the response period restarts', () => {
     const item = buildRequestedItem({ extendedAt: toTimestamp('2027-01-06T09:00') })
     expect(recordLetter(item, NEW_RECIPIENT_LETTER, context).extendedAt).toBeNull()
   })
@@ -69,7 +69,7 @@ describe('recordLetter', () => {
     ['a reply to a refusal', { kind: 'refused' }],
     ['a reply to an identity check', { kind: 'id-requested' }],
     ['a complaint', { kind: 'complaint', recipient: 'Example Authority' }],
-  ])('keeps the clock for %s', (_, overrides) => {
+  ])('keeps the response period for %s', (_, overrides) => {
     const item = recordLetter(buildRequestedItem(), { ...ERASURE_LETTER, ...overrides }, context)
     expect(item).toMatchObject(ORIGINAL_CLOCK)
   })

@@ -67,8 +67,8 @@ describe('CSV columns', () => {
   it.each([
     ['credentials without a URL column', 'name,username,password\nSite,user,SENTINEL'],
     ['an unrelated table', 'date;amount\n2025-01-01;10'],
-  ])('rejects %s with code=no-address-column', (_, text) => {
-    expect(getErrorCode(text)).toBe('no-address-column')
+  ])('rejects %s with code=no-url-column', (_, text) => {
+    expect(getErrorCode(text)).toBe('no-url-column')
   })
 })
 
@@ -77,7 +77,7 @@ describe('malformed CSV rows', () => {
     ['an unterminated quote', 'Site,https://example.com,"user,SENTINEL,'],
     ['a quote that ends mid-cell', 'Site,https://example.com,"user,"SENTINEL",'],
   ])('rejects %s with code=damaged', (_, row) => {
-    expect(getErrorCode(`${CHROME_HEADER}\n${row}`)).toBe('damaged')
+    expect(getErrorCode(`${CHROME_HEADER}\n${row}`)).toBe('malformed')
   })
 
   it.each([

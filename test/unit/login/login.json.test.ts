@@ -39,7 +39,7 @@ describe('JSON exports', () => {
 
   it.each([
     ['an encrypted export', 'encrypted', '{"encrypted":true,"data":"2.AAAA"}'],
-    ['a truncated export', 'damaged', BITWARDEN_JSON.slice(0, 200)],
+    ['a truncated export', 'malformed', BITWARDEN_JSON.slice(0, 200)],
     ['an unrelated object', 'unsupported', '{"items":[{"companyId":"example"}]}'],
     ['an array', 'unsupported', '[\n"url",\n"username"\n]'],
     ['an RTF document', 'unsupported', '{\\rtf1 text}'],

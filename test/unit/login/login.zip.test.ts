@@ -38,13 +38,13 @@ describe('ZIP exports', () => {
   })
 
   it('rejects a truncated archive', () => {
-    expect(getErrorCode(createZip({ 'export.csv': CSV }).subarray(0, 100))).toBe('damaged')
+    expect(getErrorCode(createZip({ 'export.csv': CSV }).subarray(0, 100))).toBe('malformed')
   })
 
   it('rejects an entry with a checksum mismatch', () => {
     const archive = Buffer.from(createZip({ 'export.csv': CSV }, { level: 0 }))
     archive.write('user3', archive.indexOf('user2'))
-    expect(getErrorCode(archive)).toBe('damaged')
+    expect(getErrorCode(archive)).toBe('malformed')
   })
 })
 
@@ -59,7 +59,7 @@ describe('a ZIP entry over MAX_EXPORT_BYTES', () => {
   it('is rejected when its header understates the size', () => {
     const archive = Buffer.from(oversizedArchive)
     getLastHeader(archive).writeUInt32LE(CSV.length, ORIGINAL_SIZE_OFFSET)
-    expect(getErrorCode(archive)).toBe('damaged')
+    expect(getErrorCode(archive)).toBe('malformed')
   })
 
   it('is ignored when it is not the export entry', () => {

@@ -72,10 +72,11 @@ export class ReferenceModel {
     const requests = item.letters.filter(({ kind }) => kind === 'erasure')
     const hasNewRecipient =
       letter.recipient !== null && requests.every(({ recipient }) => recipient !== letter.recipient)
-    const startsClock = letter.kind === 'erasure' && (requests.length === 0 || hasNewRecipient)
+    const startsResponsePeriod =
+      letter.kind === 'erasure' && (requests.length === 0 || hasNewRecipient)
     return {
       ...(item.state === 'requested' ? item : this.getMovedItem(item, 'requested')),
-      ...(startsClock && {
+      ...(startsResponsePeriod && {
         law: letter.law,
         requestedAt: new Date().toISOString(),
         reminderAt: this.getFollowUpTime(),

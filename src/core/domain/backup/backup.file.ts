@@ -9,7 +9,7 @@ import {
   type Backup,
 } from './backup.schema'
 
-export type BackupErrorCode = 'empty' | 'truncated' | 'foreign' | 'newer-version' | 'invalid'
+export type BackupErrorCode = 'empty' | 'truncated' | 'unknown-format' | 'newer-version' | 'invalid'
 
 export class BackupError extends Error {
   readonly code: BackupErrorCode
@@ -40,7 +40,7 @@ export function serializeBackup(checklist: Checklist, settings: Settings, now: D
 export function parseBackup(bytes: Uint8Array): Backup {
   const json = parseBackupJson(new TextDecoder().decode(bytes))
   const header = backupHeaderSchema.safeParse(json)
-  if (!header.success) throw new BackupError('foreign')
+  if (!header.success) throw new BackupError('unknown-format')
   if (header.data.version > BACKUP_VERSION) throw new BackupError('newer-version')
   const backup = backupSchema.safeParse(json)
   if (!backup.success) throw new BackupError('invalid')
@@ -52,6 +52,6 @@ function parseBackupJson(text: string): unknown {
   try {
     return JSON.parse(text)
   } catch {
-    throw new BackupError(text.includes(`"${BACKUP_FORMAT}"`) ? 'truncated' : 'foreign')
+    throw new BackupError(text.includes(`"${BACKUP_FORMAT}"`) ? 'truncated' : 'unknown-format')
   }
 }

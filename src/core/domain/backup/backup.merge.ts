@@ -1,5 +1,5 @@
 import { MAX_NOTES_LENGTH } from '../cleanup/cleanup.schema'
-import { isClockStart } from '../cleanup/cleanup.status'
+import { isResponsePeriodStart } from '../cleanup/cleanup.status'
 import type { Checklist, CleanupItem, HistoryEntry } from '../cleanup/cleanup.types'
 import { DEFAULT_SETTINGS, type Settings } from '../settings/settings.schema'
 import { compareText } from '../text/text.fold'
@@ -68,7 +68,7 @@ function joinNotes(localNotes: string, backupNotes: string): string {
   return backupNotes.includes(localNotes) ? backupNotes : `${localNotes}\n\n${backupNotes}`
 }
 
-/** The later state change supplies the state, and the later request supplies the legal clock. */
+/** The later state change supplies the state, and the later request supplies the response period. */
 function mergeProgress(localItem: CleanupItem, backupItem: CleanupItem): CleanupItem {
   function findLaterItem(isRelevant: (entry: HistoryEntry) => boolean): CleanupItem | undefined {
     const localTime = localItem.history.filter(isRelevant).at(-1)?.at ?? ''
@@ -77,10 +77,10 @@ function mergeProgress(localItem: CleanupItem, backupItem: CleanupItem): Cleanup
     return localTime > backupTime ? localItem : backupItem
   }
 
-  const laterRequestItem = findLaterItem(isClockStart)
+  const laterRequestItem = findLaterItem(isResponsePeriodStart)
   const laterStateItem = findLaterItem(({ type }) => type === 'state') ?? laterRequestItem
   const copies = [localItem, backupItem]
-  const clockItem =
+  const requestSourceItem =
     laterRequestItem ??
     copies.find(({ law }) => law !== null) ??
     copies.find(({ requestedAt }) => requestedAt !== null) ??
@@ -90,8 +90,8 @@ function mergeProgress(localItem: CleanupItem, backupItem: CleanupItem): Cleanup
       ...localItem,
       reminderAt: localItem.reminderAt ?? backupItem.reminderAt,
     }),
-    law: clockItem.law,
-    requestedAt: clockItem.requestedAt,
+    law: requestSourceItem.law,
+    requestedAt: requestSourceItem.requestedAt,
     extendedAt: laterRequestItem
       ? laterRequestItem.extendedAt
       : (localItem.extendedAt ?? backupItem.extendedAt),

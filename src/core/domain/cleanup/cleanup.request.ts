@@ -19,14 +19,14 @@ export function recordLetter(
   context: ChangeContext
 ): CleanupItem {
   const at = context.now.toISOString()
-  const startsClock = isNewRequest(item, letter)
+  const startsResponsePeriod = isNewRequest(item, letter)
   const requestedItem = appendHistoryEntry(transitionItem(item, 'requested', context), {
     type: 'letter',
     at,
     ...letter,
-    startsClock,
+    startsResponsePeriod,
   })
-  if (!startsClock) return requestedItem
+  if (!startsResponsePeriod) return requestedItem
   return {
     ...requestedItem,
     law: letter.law,

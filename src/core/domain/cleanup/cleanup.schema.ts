@@ -24,8 +24,8 @@ export const historyEntrySchema = z.discriminatedUnion('type', [
     law: z.enum(LAWS),
     /** An email address, or the authority's name for a complaint. */
     recipient: z.string().nullable(),
-    /** True for a letter that stamped the item's `law` and `requestedAt`. */
-    startsClock: z.boolean(),
+    /** True for a letter that set the item's `law` and `requestedAt`. */
+    startsResponsePeriod: z.boolean(),
   }),
   z.object({
     type: z.literal('response'),

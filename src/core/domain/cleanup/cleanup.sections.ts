@@ -1,4 +1,4 @@
-import { getItemDeadline } from './cleanup.status'
+import { getItemDeadline, isRefused } from './cleanup.status'
 import type { Checklist, CleanupItem, CleanupState } from './cleanup.types'
 
 export type CleanupSections = Record<CleanupState, CleanupItem[]>
@@ -18,7 +18,7 @@ function sortByNumber(
 
 /**
  * To Do is ordered by risk, Deleted by recency, and Requested by deadline, so that overdue items
- * come first and items without a deadline last.
+ * come first, and refused items and those without a deadline last.
  */
 export function groupItemsByState(
   checklist: Checklist,
@@ -30,7 +30,8 @@ export function groupItemsByState(
     todo: sortByNumber(sections.todo, (item) => -(getRiskScore(item.companyId) ?? -1)),
     requested: sortByNumber(
       sections.requested,
-      (item) => getItemDeadline(item)?.getTime() ?? Number.MAX_SAFE_INTEGER
+      (item) =>
+        (isRefused(item) ? null : getItemDeadline(item))?.getTime() ?? Number.MAX_SAFE_INTEGER
     ),
     deleted: sortByNumber(
       sections.deleted,

@@ -8,9 +8,10 @@ export function getItemDeadline({ state, law, requestedAt, extendedAt }: Cleanup
   return getResponseDeadline({ law, requestedAt, isExtended: extendedAt !== null })
 }
 
+/** A refusal is a response, so a refused request is never overdue. */
 export function isOverdue(item: CleanupItem, today: Date): boolean {
   const deadline = getItemDeadline(item)
-  return deadline !== null && countDaysBetween(today, deadline) < 0
+  return deadline !== null && countDaysBetween(today, deadline) < 0 && !isRefused(item)
 }
 
 export function getErasureLetters(item: CleanupItem): LetterEntry[] {
@@ -19,13 +20,13 @@ export function getErasureLetters(item: CleanupItem): LetterEntry[] {
     .filter((letter) => letter.kind === 'erasure')
 }
 
-export function isClockStart(entry: HistoryEntry): boolean {
-  return entry.type === 'letter' && entry.startsClock
+export function isResponsePeriodStart(entry: HistoryEntry): boolean {
+  return entry.type === 'letter' && entry.startsResponsePeriod
 }
 
-/** Returns the entries after the letter that last started the clock, or all when there is none. */
+/** Returns the entries after the letter that last started the response period, or all when there is none. */
 export function getEntriesSinceRequest({ history }: CleanupItem): HistoryEntry[] {
-  return history.slice(history.map(isClockStart).lastIndexOf(true) + 1)
+  return history.slice(history.map(isResponsePeriodStart).lastIndexOf(true) + 1)
 }
 
 export function isRefused(item: CleanupItem): boolean {

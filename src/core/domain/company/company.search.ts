@@ -7,7 +7,7 @@ import {
 } from '../address/address.model'
 import { cacheResult } from '../cache-result'
 import { createTextCorpus, findMatchingIndexes, type TextCorpus } from '../text/text.corpus'
-import { foldText, splitWords } from '../text/text.fold'
+import { compactText, foldText, splitWords } from '../text/text.fold'
 import type { Company } from './company.types'
 
 const MAX_SUGGESTION_COUNT = 3
@@ -75,7 +75,7 @@ export function searchCompanies(index: SearchIndex, query: string): Company[] {
 }
 
 function findRankedMatches(index: SearchIndex, foldedQuery: string): Company[] {
-  const compactQuery = splitWords(foldedQuery).join('')
+  const compactQuery = compactText(foldedQuery)
   if (compactQuery === '') return index.companies.filter(({ name }) => name.includes(foldedQuery))
 
   const nameMatches = findMatchingIndexes(index.nameCorpus, compactQuery)
@@ -122,7 +122,7 @@ function hasSiteName(company: Company, siteName: string): boolean {
 export function suggestCompanies(index: SearchIndex, query: string): Company[] {
   const foldedQuery = foldText(query)
   const typedName = parseRegistrableDomain(foldedQuery)?.split('.')[0] ?? foldedQuery
-  const compactQuery = splitWords(typedName).join('')
+  const compactQuery = compactText(typedName)
   const maxEditCount = Math.min(2, Math.floor(compactQuery.length / 3))
 
   return index.companies

@@ -1,6 +1,6 @@
 import { findByHostname, parsePublicHostname } from '../address/address.model'
 import { createTextCorpus, findMatchingIndexes, type TextCorpus } from '../text/text.corpus'
-import { foldText, splitWords } from '../text/text.fold'
+import { compactText } from '../text/text.fold'
 import type { Contact } from './company.types'
 
 const MIN_QUERY_LENGTH = 2
@@ -10,10 +10,6 @@ export interface ContactIndex {
   contacts: readonly Contact[]
   corpus: TextCorpus
   contactsByHostname: Map<string, Contact>
-}
-
-function compactText(text: string): string {
-  return splitWords(foldText(text)).join('')
 }
 
 export function createContactIndex(contacts: readonly Contact[]): ContactIndex {

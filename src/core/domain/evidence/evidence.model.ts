@@ -11,7 +11,7 @@ export interface Citation {
   label: string
   /** Who published the source. */
   credit: string | null
-  url: string | null
+  url: string
   dataTypeIds: string[]
 }
 

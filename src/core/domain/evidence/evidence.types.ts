@@ -6,7 +6,7 @@ export interface Evidence {
 }
 
 export interface PolicyEvidence extends Evidence {
-  url: string | null
+  url: string
 }
 
 export interface BreachEvidence extends Evidence {

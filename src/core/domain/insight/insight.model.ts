@@ -28,7 +28,7 @@ export interface Insights {
   hardToLeavePercent: number
 }
 
-function countOccurrences(valueLists: string[][]): (value: string) => number {
+function createOccurrenceCounter(valueLists: string[][]): (value: string) => number {
   const counts = new Map<string, number>()
   for (const values of valueLists) {
     for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1)
@@ -42,11 +42,13 @@ export function computeInsights(
   dataTypes: readonly DataType[]
 ): Insights {
   const getPercent = (count: number): number => Math.round((100 * count) / companiesByRisk.length)
-  const getTypeCount = countOccurrences(companiesByRisk.map((company) => company.dataTypeIds))
-  const getEstimatedCount = countOccurrences(
+  const getTypeCount = createOccurrenceCounter(
+    companiesByRisk.map((company) => company.dataTypeIds)
+  )
+  const getEstimatedCount = createOccurrenceCounter(
     companiesByRisk.map((company) => company.estimatedDataTypeIds)
   )
-  const getDifficultyCount = countOccurrences([
+  const getDifficultyCount = createOccurrenceCounter([
     companiesByRisk.map((company) => company.difficulty),
   ])
 

@@ -39,7 +39,7 @@ function parseRows(body: string, { names, delimiter }: CsvHeader): string[][] {
     if (errors.length === 0) return data
   }
   // After an unbalanced quote, no cell boundary is reliable.
-  throw new LoginExportError('damaged')
+  throw new LoginExportError('malformed')
 }
 
 /** Converts the `\"` and `\\` of KeePass's "Login Name" format to RFC 4180. */

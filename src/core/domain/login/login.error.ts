@@ -1,10 +1,10 @@
 const MESSAGES_BY_CODE = {
   empty: 'Login export is empty',
   encrypted: 'Login export is encrypted',
-  'no-address-column': 'Login export has no URL column',
+  'no-url-column': 'Login export has no URL column',
   unsupported: 'Login export is not a supported CSV, JSON or ZIP format',
   'too-large': 'Login export exceeds MAX_EXPORT_BYTES',
-  damaged: 'Login export is malformed or truncated',
+  malformed: 'Login export is malformed or truncated',
   'unsupported-encoding': 'Login export is UTF-16; expected UTF-8',
 }
 

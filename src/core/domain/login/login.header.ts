@@ -39,7 +39,7 @@ export function findCsvHeader(text: string): CsvHeader {
   const candidates: CsvHeader[] = []
   for (const candidate of generateHeaderCandidates(prefix)) {
     if (countLoginColumns(candidate) >= 2) {
-      if (!hasColumn(candidate, 'url')) throw new LoginExportError('no-address-column')
+      if (!hasColumn(candidate, 'url')) throw new LoginExportError('no-url-column')
       return candidate
     }
     candidates.push(candidate)
@@ -48,7 +48,7 @@ export function findCsvHeader(text: string): CsvHeader {
   if (prefix.includes('\0')) throw new LoginExportError('unsupported')
   const urlOnlyHeader = candidates.find((candidate) => hasColumn(candidate, 'url'))
   if (urlOnlyHeader) return urlOnlyHeader
-  throw new LoginExportError(isTable(candidates) ? 'no-address-column' : 'unsupported')
+  throw new LoginExportError(isTable(candidates) ? 'no-url-column' : 'unsupported')
 }
 
 /** Yields each leading line once per delimiter. */

@@ -26,7 +26,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text)
   } catch {
-    throw new LoginExportError(EXPORT_KEY.test(text) ? 'damaged' : 'unsupported')
+    throw new LoginExportError(EXPORT_KEY.test(text) ? 'malformed' : 'unsupported')
   }
 }
 

@@ -35,7 +35,7 @@ export function extractExportEntry(archive: Uint8Array): Uint8Array {
   // truncates the output there; an understated size therefore fails the checksum.
   let currentIndex = 0
   const content = unzipEntries(archive, () => currentIndex++ === entryIndex)[entry.name]
-  if (!content || computeCrc32(content) !== crc) throw new LoginExportError('damaged')
+  if (!content || computeCrc32(content) !== crc) throw new LoginExportError('malformed')
   return content
 }
 
@@ -43,7 +43,7 @@ function unzipEntries(archive: Uint8Array, filter: UnzipFileFilter): Unzipped {
   try {
     return unzipSync(archive, { filter })
   } catch {
-    throw new LoginExportError('damaged')
+    throw new LoginExportError('malformed')
   }
 }
 
@@ -79,5 +79,5 @@ function readEntryHeader(archive: Uint8Array, entryIndex: number, entryCount: nu
       crc: view.getInt32(offset + CENTRAL_HEADER.crcOffset, true),
     }
   }
-  throw new LoginExportError('damaged')
+  throw new LoginExportError('malformed')
 }

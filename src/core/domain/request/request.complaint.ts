@@ -38,7 +38,7 @@ export function formatComplaintTimeline(item: CleanupItem, today: Date): string 
   if (item.requestedAt === null) return ''
   // `requestedAt` dates the request, because the user may have corrected the letter's own date.
   const request = getErasureLetters(item)
-    .filter((letter) => letter.startsClock)
+    .filter((letter) => letter.startsResponsePeriod)
     .at(-1)
   const recipientClause = request?.recipient ? ` to ${request.recipient}` : ''
   const events = getEntriesSinceRequest(item).flatMap((entry) => {
@@ -54,7 +54,7 @@ export function formatComplaintTimeline(item: CleanupItem, today: Date): string 
     events.push({ date: new Date(item.extendedAt), sentence })
   }
   const deadline = getItemDeadline(item)
-  if (deadline && isOverdue(item, today) && !isRefused(item)) {
+  if (deadline && isOverdue(item, today)) {
     events.push({ date: deadline, sentence: 'The response was due.' })
   }
   return events

@@ -31,6 +31,5 @@ export interface Authority {
   region: string | null
   /** The https complaint form. */
   formUrl: string | null
-  websiteUrl: string | null
   email: string | null
 }

@@ -11,15 +11,15 @@ export function createTextCorpus(texts: readonly string[]): TextCorpus {
   return { text: texts.join('\n'), endOffsets }
 }
 
-/** Returns the ascending indexes of the texts that contain `needle`, which has no line break. */
-export function findMatchingIndexes({ text, endOffsets }: TextCorpus, needle: string): number[] {
+/** Returns the ascending indexes of the texts that contain `substring`, which has no line break. */
+export function findMatchingIndexes({ text, endOffsets }: TextCorpus, substring: string): number[] {
   const indexes: number[] = []
   let index = 0
-  let matchOffset = needle === '' ? -1 : text.indexOf(needle)
+  let matchOffset = substring === '' ? -1 : text.indexOf(substring)
   while (matchOffset !== -1) {
     while (endOffsets[index]! <= matchOffset) index += 1
     indexes.push(index)
-    matchOffset = text.indexOf(needle, endOffsets[index])
+    matchOffset = text.indexOf(substring, endOffsets[index])
   }
   return indexes
 }

@@ -30,6 +30,11 @@ export function splitWords(foldedText: string): string[] {
   return foldedText.split(SEPARATORS)
 }
 
+/** Returns `text` folded, without spaces or punctuation. */
+export function compactText(text: string): string {
+  return splitWords(foldText(text)).join('')
+}
+
 /** Compares by UTF-16 code unit; `localeCompare` calls into Java on Android. */
 export function compareText(left: string, right: string): number {
   if (left === right) return 0

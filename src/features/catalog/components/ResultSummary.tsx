@@ -8,9 +8,13 @@ import { useAppStore } from '@/shared/providers/AppContext'
 import { layout } from '@/shared/theme'
 
 const SORT_LABELS: Record<SortOrder, string> = { risk: 'Highest risk', name: 'Name A–Z' }
+const SEARCH_SORT_LABELS: Record<SortOrder, string> = {
+  risk: 'Best match, then risk',
+  name: 'Best match, then A–Z',
+}
 
 export function ResultSummary({ companyCount }: { companyCount: number }): ReactElement {
-  const { sortOrder, setSortOrder } = useAppStore('search', (state) => state)
+  const { query, sortOrder, setSortOrder } = useAppStore('search', (state) => state)
   const otherSortOrder = sortOrder === 'risk' ? 'name' : 'risk'
   return (
     <View style={[layout.splitRow, layout.gutter]}>
@@ -19,7 +23,7 @@ export function ResultSummary({ companyCount }: { companyCount: number }): React
       </AppText>
       <TextButton
         icon="swap-vertical"
-        label={SORT_LABELS[sortOrder]}
+        label={(query.trim() === '' ? SORT_LABELS : SEARCH_SORT_LABELS)[sortOrder]}
         accessibilityLabel={`Sorted by ${SORT_LABELS[sortOrder]}. Change to ${SORT_LABELS[otherSortOrder]}`}
         onPress={() => setSortOrder(otherSortOrder)}
       />

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 import { recordResponse } from '@/core/domain/cleanup/cleanup.request'
 import { canFileComplaint } from '@/core/domain/cleanup/cleanup.status'
 import type { CleanupItem, CompanyResponse } from '@/core/domain/cleanup/cleanup.types'
+import { Chip } from '@/shared/components/Chip'
 import { MenuRow } from '@/shared/components/MenuRow'
 import { Section } from '@/shared/components/Section'
 import { useChecklistActions } from '@/shared/hooks/useChecklistActions'
 import { openComposer } from '@/shared/navigation'
 import { useAppStore } from '@/shared/providers/AppContext'
+import { layout } from '@/shared/theme'
 
 export function FollowUpSection({ item }: { item: CleanupItem }): ReactElement {
   const today = useAppStore('clock', (state) => state.today)
@@ -14,7 +17,7 @@ export function FollowUpSection({ item }: { item: CleanupItem }): ReactElement {
   const { reportChange } = useChecklistActions()
   const { companyId } = item
 
-  function answerResponse(response: CompanyResponse): void {
+  function recordResponseAndOpenComposer(response: CompanyResponse): void {
     const result = updateItem(companyId, (currentItem, { now }) =>
       recordResponse(currentItem, response, now)
     )
@@ -24,26 +27,24 @@ export function FollowUpSection({ item }: { item: CleanupItem }): ReactElement {
 
   return (
     <Section title="What happened?">
-      <MenuRow
-        icon="hourglass-outline"
-        label="No reply"
-        onPress={() => openComposer(companyId, 'no-reply')}
-      />
-      <MenuRow
-        icon="close-circle-outline"
-        label="They refused"
-        onPress={() => answerResponse('refused')}
-      />
-      <MenuRow
-        icon="id-card-outline"
-        label="They asked for ID"
-        onPress={() => answerResponse('id-requested')}
-      />
-      <MenuRow
-        icon="at-outline"
-        label="The address was wrong"
-        onPress={() => openComposer(companyId)}
-      />
+      <View style={layout.wrappingRow}>
+        <Chip
+          icon="hourglass-outline"
+          label="No reply"
+          onPress={() => openComposer(companyId, 'no-reply')}
+        />
+        <Chip
+          icon="close-circle-outline"
+          label="They refused"
+          onPress={() => recordResponseAndOpenComposer('refused')}
+        />
+        <Chip
+          icon="id-card-outline"
+          label="They asked for ID"
+          onPress={() => recordResponseAndOpenComposer('id-requested')}
+        />
+        <Chip icon="at-outline" label="Wrong address" onPress={() => openComposer(companyId)} />
+      </View>
       {canFileComplaint(item, today) && (
         <MenuRow
           icon="flag-outline"

@@ -61,7 +61,7 @@ export function RequestSection({ item }: { item: CleanupItem }): ReactElement {
         date={rejectedDay ?? (requestedAt === null ? null : new Date(requestedAt))}
         onSelect={selectRequestDay}
       />
-      {dayError !== null && <InlineError message={`${dayError} It wasn't changed.`} />}
+      {dayError !== null && <InlineError message={`${dayError} This date isn't saved.`} />}
       <SegmentedControl
         label="Requested under"
         options={OPTIONAL_LAW_OPTIONS}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { isOverdue, isRefused } from '@/core/domain/cleanup/cleanup.status'
 import type { CleanupItem } from '@/core/domain/cleanup/cleanup.types'
 import { formatLongDate } from '@/core/domain/date/date.format'
@@ -17,9 +17,10 @@ import { layout, type Tone } from '@/shared/theme'
 function getStatus(item: CleanupItem, today: Date): { caption: string; label: string; tone: Tone } {
   const countdown = getRequestCountdown(item, today)
   if (countdown) {
-    const prefix = item.law
-      ? `${LAW_LABELS[item.law]} ${countdown.dateLabel.toLowerCase()}`
-      : countdown.dateLabel
+    const prefix =
+      item.law && !isRefused(item)
+        ? `${LAW_LABELS[item.law]} ${countdown.dateLabel.toLowerCase()}`
+        : countdown.dateLabel
     return { ...countdown, caption: `${prefix} ${formatLongDate(countdown.date)}` }
   }
   const date = formatLongDate(new Date(item.deletedAt ?? item.createdAt))
@@ -34,7 +35,7 @@ function getSuggestedLetter(
   today: Date
 ): { kind: LetterKind; label: string } | null {
   if (item.state === 'deleted') return null
-  if (isRefused(item)) return { kind: 'complaint', label: 'Write a complaint' }
+  if (isRefused(item)) return { kind: 'refused', label: 'Ask them to reconsider' }
   if (isOverdue(item, today)) return { kind: 'no-reply', label: 'Write a follow-up' }
   return item.law === null ? { kind: 'erasure', label: 'Write an erasure request' } : null
 }
@@ -49,7 +50,11 @@ export function StatusCard({ item }: { item: CleanupItem }): ReactElement {
         <AppText variant="label" color={tone} style={layout.centeredText}>
           {caption}
         </AppText>
-        <AppText variant="display" color={tone === 'neutral' ? 'text' : tone} style={styles.figure}>
+        <AppText
+          variant="headline"
+          color={tone === 'neutral' ? 'text' : tone}
+          style={layout.centeredText}
+        >
           {label}
         </AppText>
       </View>
@@ -65,7 +70,3 @@ export function StatusCard({ item }: { item: CleanupItem }): ReactElement {
     </HeroCard>
   )
 }
-
-const styles = StyleSheet.create({
-  figure: { fontSize: 40, lineHeight: 50, textAlign: 'center' },
-})

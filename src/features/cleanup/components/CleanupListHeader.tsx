@@ -54,7 +54,7 @@ export function CleanupListHeader({ sections, onShowOverdue }: Props): ReactElem
           />
         )}
       </View>
-      {deleted.length === 0 && <Hint text="Swipe left to move on, right to remove" />}
+      {deleted.length === 0 && <Hint text="Swipe left for the next stage, right to remove" />}
     </View>
   )
 }

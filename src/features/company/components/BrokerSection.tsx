@@ -21,7 +21,7 @@ const RECIPIENT_LABELS: Record<DataRecipient, string> = {
 
 function formatRecipients({ recipients }: RegistryEvidence): string {
   if (recipients.length === 0) {
-    return 'It declared no sales to governments, law enforcement, foreign actors or AI developers. The registry does not list other buyers.'
+    return 'It declared no sales to governments, law enforcement, foreign actors or AI developers.'
   }
   return `It declared selling or sharing data with ${recipients.map((recipient) => RECIPIENT_LABELS[recipient]).join(', ')}.`
 }
@@ -42,7 +42,10 @@ export function BrokerSection({ registry }: { registry?: RegistryEvidence }): Re
         </AppText>
         {registry && (
           <OutlinedCard>
-            <Definition term="Who it sold to" description={formatRecipients(registry)} />
+            <Definition
+              term="Who it sold to"
+              description={`${formatRecipients(registry)} The registry does not list other buyers.`}
+            />
             <Definition term="Deletion requests" description={formatDeletionRequests(registry)} />
             <AppText
               variant="small"
@@ -52,7 +55,7 @@ export function BrokerSection({ registry }: { registry?: RegistryEvidence }): Re
         )}
         <AppText variant="caption" color="neutral">
           California residents can send one deletion request to every registered broker through
-          DROP.
+          DROP, the state’s deletion platform.
         </AppText>
       </View>
       <ExternalLink label="Open DROP" url={DROP_URL} />

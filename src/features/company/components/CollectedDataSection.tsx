@@ -7,9 +7,7 @@ import type { CompanyDetails } from '@/core/domain/evidence/evidence.types'
 import { AppText } from '@/shared/components/AppText'
 import { Chip } from '@/shared/components/Chip'
 import { Dot } from '@/shared/components/Dot'
-import { Notice } from '@/shared/components/Notice'
 import { Section } from '@/shared/components/Section'
-import { formatEstimateNote } from '@/shared/format/company'
 import { formatCount } from '@/shared/format/number'
 import { TIER_PRESENTATION, TIERS_DESCENDING } from '@/shared/format/presentation'
 import { useServices } from '@/shared/providers/AppContext'
@@ -17,6 +15,7 @@ import { layout } from '@/shared/theme'
 import { DATA_TYPE_ICONS } from '../data-type-icons'
 import { CitationLink } from './CitationLink'
 import { DataTypeSheet } from './DataTypeSheet'
+import { EstimateNotice } from './EstimateNotice'
 
 interface Props {
   company: Company
@@ -51,11 +50,9 @@ export function CollectedDataSection({ company, details }: Props): ReactElement 
     <Section title="What it collects" detail={formatCount(dataTypes.length, 'type')}>
       <View style={layout.tightStack}>
         {isScoreEstimated(company) && (
-          <Notice
-            tone="neutral"
-            icon="help-circle-outline"
+          <EstimateNotice
+            company={company}
             title={`${company.estimatedDataTypeIds.length} of ${dataTypes.length} estimated`}
-            message={formatEstimateNote(company)}
           />
         )}
         {tiers.map((tier) => (

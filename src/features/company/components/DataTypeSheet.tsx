@@ -4,13 +4,12 @@ import type { Company, DataType } from '@/core/domain/company/company.types'
 import type { Citation } from '@/core/domain/evidence/evidence.model'
 import { AppText } from '@/shared/components/AppText'
 import { Definition } from '@/shared/components/Definition'
-import { Notice } from '@/shared/components/Notice'
 import { Sheet } from '@/shared/components/Sheet'
 import { Tag } from '@/shared/components/Tag'
-import { formatEstimateNote } from '@/shared/format/company'
 import { TIER_PRESENTATION } from '@/shared/format/presentation'
 import { layout } from '@/shared/theme'
 import { CitationLink } from './CitationLink'
+import { EstimateNotice } from './EstimateNotice'
 
 interface Props {
   company: Company
@@ -30,17 +29,12 @@ export function DataTypeSheet({ company, dataType, citations, onClose }: Props):
       <Definition term="What it is" description={dataType.description} />
       <Definition term="Why it matters" description={dataType.impact} />
       {sources.length === 0 ? (
-        <Notice
-          tone="neutral"
-          icon="help-circle-outline"
-          title="Estimated"
-          message={formatEstimateNote(company)}
-        />
+        <EstimateNotice company={company} title="Estimated" />
       ) : (
         <View>
           <AppText variant="bodyStrong">{sources.length === 1 ? 'Source' : 'Sources'}</AppText>
           {sources.map((citation, index) => (
-            <CitationLink key={index} citation={citation} onFailure={onClose} />
+            <CitationLink key={index} citation={citation} />
           ))}
         </View>
       )}

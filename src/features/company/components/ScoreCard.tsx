@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import {
-  getRiskBand,
   getScoreBreakdown,
   MAX_DIFFICULTY_POINTS,
   MAX_SENSITIVITY_POINTS,
@@ -15,13 +14,13 @@ import { ProgressBar } from '@/shared/components/ProgressBar'
 import { SpringPressable } from '@/shared/components/SpringPressable'
 import { Tag } from '@/shared/components/Tag'
 import { formatScoreLabel, formatScoreTitle } from '@/shared/format/company'
-import { RISK_BAND_PRESENTATION } from '@/shared/format/presentation'
+import { getRiskPresentation } from '@/shared/format/presentation'
 import { layout } from '@/shared/theme'
 import { ScoreSheet } from './ScoreSheet'
 
 export function ScoreCard({ company }: { company: Company }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const band = RISK_BAND_PRESENTATION[getRiskBand(company.riskScore)]
+  const band = getRiskPresentation(company.riskScore)
   const { sensitivityPoints, difficultyPoints } = getScoreBreakdown(company)
 
   return (
@@ -85,10 +84,7 @@ function ScorePart({
         {points}
         <AppText variant="caption" color="neutral">{` of ${maxPoints}`}</AppText>
       </AppText>
-      <ProgressBar
-        fraction={fraction}
-        tone={RISK_BAND_PRESENTATION[getRiskBand(100 * fraction)].tone}
-      />
+      <ProgressBar fraction={fraction} tone={getRiskPresentation(100 * fraction).tone} />
     </View>
   )
 }

@@ -9,10 +9,9 @@ import {
 import type { Company } from '@/core/domain/company/company.types'
 import { Button } from '@/shared/components/Button'
 import { Definition } from '@/shared/components/Definition'
-import { Notice } from '@/shared/components/Notice'
 import { Sheet } from '@/shared/components/Sheet'
-import { formatEstimateNote } from '@/shared/format/company'
 import { DIFFICULTY_PRESENTATION, RISK_BAND_RANGES } from '@/shared/format/presentation'
+import { EstimateNotice } from './EstimateNotice'
 
 export function ScoreSheet({
   company,
@@ -46,12 +45,7 @@ export function ScoreSheet({
         description={RISK_BAND_RANGES}
       />
       {isScoreEstimated(company) && (
-        <Notice
-          tone="neutral"
-          icon="help-circle-outline"
-          title="This score is an estimate"
-          message={formatEstimateNote(company)}
-        />
+        <EstimateNotice company={company} title="This score is an estimate" />
       )}
       <Button label="Scores and sources" variant="secondary" onPress={openSources} />
     </Sheet>

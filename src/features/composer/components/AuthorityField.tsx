@@ -7,7 +7,7 @@ import { FieldRow } from '@/shared/components/FieldRow'
 import { MenuRow } from '@/shared/components/MenuRow'
 import { Sheet } from '@/shared/components/Sheet'
 import { useAppStore, useServices } from '@/shared/providers/AppContext'
-import { layout } from '@/shared/theme'
+import { layout, spacing } from '@/shared/theme'
 
 interface Props {
   law: Law
@@ -16,20 +16,25 @@ interface Props {
 
 export function AuthorityField({ law, authority }: Props): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  if (law === 'ccpa' && authority)
-    return <FieldRow icon="business-outline" label={authority.name} />
   return (
     <>
-      <MenuRow
-        icon="business-outline"
-        label={
-          authority
-            ? [authority.region, authority.country].filter(Boolean).join(', ')
-            : 'Choose your country'
-        }
-        description={authority?.name}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      <AppText variant="labelStrong" color="neutral" style={{ paddingTop: spacing.md }}>
+        Complain to
+      </AppText>
+      {law === 'ccpa' && authority ? (
+        <FieldRow icon="business-outline" label={authority.name} />
+      ) : (
+        <MenuRow
+          icon="business-outline"
+          label={
+            authority
+              ? [authority.region, authority.country].filter(Boolean).join(', ')
+              : 'Choose your country'
+          }
+          description={authority?.name}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
       {isSheetOpen && <AuthoritySheet onClose={() => setIsSheetOpen(false)} />}
     </>
   )

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { AppText } from '@/shared/components/AppText'
 import { MarkupText } from '@/shared/components/MarkupText'
 import { Notice } from '@/shared/components/Notice'
 import { formatParentWarning } from '@/shared/format/company'
@@ -15,6 +16,9 @@ export function CompanyNotices({ companyId }: { companyId: string }): ReactEleme
       {requestDetail !== undefined && (
         <Notice tone="warning" icon="alert-circle-outline" title="This company asks for more">
           <MarkupText markup={requestDetail} variant="caption" color="warning" />
+          <AppText variant="caption" color="warning">
+            Add anything missing in your mail app before you send.
+          </AppText>
         </Notice>
       )}
     </>

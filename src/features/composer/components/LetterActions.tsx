@@ -59,19 +59,19 @@ export function RequestActions({
   )
 }
 
-/** Leads with the authority's form, or else its email address, or else its website. */
+/** Leads with the authority's form, or else its email address. */
 export function ComplaintActions({
   authority,
   delivery,
 }: Props & { authority: Authority | undefined }): ReactElement {
   const email = authority?.email
-  const url = authority?.formUrl ?? (email ? null : authority?.websiteUrl)
+  const url = authority?.formUrl
   return (
     <>
       {!authority && <FooterNote text="Choose your country to find its authority" />}
       {url ? (
         <Button
-          label={`Copy and open ${authority?.formUrl ? 'form' : 'website'}`}
+          label="Copy and open form"
           icon="open-outline"
           onPress={() => delivery.copyLetterAndOpenUrl(url)}
         />

@@ -42,7 +42,7 @@ export function SenderFields({ draft }: { draft: LetterDraft }): ReactElement {
         isOptional
         inputMode={draft.isBroker ? 'text' : 'email'}
         maxLength={MAX_ACCOUNT_IDENTIFIER_LENGTH}
-        placeholder="So that it can find you"
+        placeholder="Helps them find your records"
         value={draft.accountIdentifier}
         onChangeText={draft.changeAccountIdentifier}
       />

@@ -25,7 +25,7 @@ export function ImportSummaryCard({ accounts }: { accounts: FoundAccount[] }): R
         />
       </View>
       <SplitColumns
-        left={<Count label="With a guide" count={companies.length} color="text" />}
+        left={<Count label="In the catalog" count={companies.length} color="text" />}
         right={<Count label="High risk" count={highRiskCount} color="danger" />}
       />
     </HeroCard>

@@ -20,7 +20,7 @@ const MAX_LISTED_NAME_COUNT = 5
 const ERROR_MESSAGES: Record<RestoreErrorCode, string> = {
   empty: 'This file is empty.',
   truncated: 'This backup is cut short or broken. Copy the file again.',
-  foreign: "This file isn't an Offboard backup.",
+  'unknown-format': "This file isn't an Offboard backup.",
   'newer-version': 'A newer version of Offboard made this backup. Update the app first.',
   invalid: 'This backup holds a damaged entry.',
   'too-large': 'This file is over 20 MB, too large to be a backup.',

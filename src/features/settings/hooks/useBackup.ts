@@ -33,7 +33,6 @@ export function useBackup(): BackupActions {
       now
     )
     try {
-      await adapters.files.deleteSharedFiles()
       await adapters.files.shareJsonFile(getBackupFileName(now), json)
     } catch {
       stores.toast

@@ -2,15 +2,14 @@ import { Badge } from '@rneui/themed'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { isScoreEstimated } from '@/core/domain/company/company.model'
-import { getRiskBand } from '@/core/domain/company/company.score'
 import type { Company } from '@/core/domain/company/company.types'
-import { RISK_BAND_PRESENTATION } from '../../format/presentation'
+import { getRiskPresentation } from '../../format/presentation'
 import { COMPACT_FONT_SCALE, radius, spacing, useTheme } from '../../theme'
 import { AppText } from '../AppText'
 
 export function ScoreBadge({ company }: { company: Company }): ReactElement {
   const { colors } = useTheme()
-  const { label, tone } = RISK_BAND_PRESENTATION[getRiskBand(company.riskScore)]
+  const { label, tone } = getRiskPresentation(company.riskScore)
   const isEstimated = isScoreEstimated(company)
   const textProps = { color: tone, maxFontSizeMultiplier: COMPACT_FONT_SCALE }
   return (
