@@ -26,7 +26,7 @@ export function createRepository(storage: StoragePort): RepositoryPort {
     const keys = await storage.getKeys()
     if (keys.some(isNewerKey)) return { status: 'newer-version' }
 
-    const entries = await storage.getEntries(keys.filter(isCurrentKey))
+    const entries = await storage.getEntries(keys.filter(isCurrentKey).sort())
     const items: CleanupItem[] = []
     let settings = DEFAULT_SETTINGS
     corruptKeys = []

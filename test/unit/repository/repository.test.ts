@@ -36,7 +36,9 @@ describe('loadData', () => {
     expect(await loadData()).toEqual({
       status: 'ready',
       settings,
-      items: Object.values(itemsByKey),
+      items: Object.keys(itemsByKey)
+        .sort()
+        .map((key) => itemsByKey[key]),
     })
   })
 

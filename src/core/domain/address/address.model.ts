@@ -16,6 +16,8 @@ export function parsePublicHostname(address: string): string | null {
 
 /** Private suffixes count, so `a.github.io` and `b.github.io` are separate sites. */
 export function getRegistrableDomain(hostname: string): string {
+  const hasSingleDot = hostname.indexOf('.') === hostname.lastIndexOf('.')
+  if (hasSingleDot) return hostname
   return getDomain(hostname, { allowPrivateDomains: true, extractHostname: false }) ?? hostname
 }
 

@@ -36,7 +36,7 @@ export const historyEntrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('restored-notes'), at: timestampSchema, notes: notesSchema }),
 ])
 
-export const cleanupItemSchema = z.object({
+const uncompiledItemSchema = z.object({
   id: z.uuid(),
   companyId: z.string().regex(/^[\w.-]+$/),
   /** The name and domain let the item open when the catalog lacks `companyId`. */
@@ -57,3 +57,6 @@ export const cleanupItemSchema = z.object({
   /** Oldest first. */
   history: z.array(historyEntrySchema),
 })
+
+/** Compiled, because every stored item is validated at launch. */
+export const cleanupItemSchema = z.compile(uncompiledItemSchema)

@@ -1,19 +1,17 @@
+import { groupByKey } from '../group-by-key'
 import { getItemDeadline, isRefused } from './cleanup.status'
 import type { Checklist, CleanupItem, CleanupState } from './cleanup.types'
 
 export type CleanupSections = Record<CleanupState, CleanupItem[]>
 
+/** A stable sort that compares only distinct keys, since many items share a score or a deadline. */
 function sortByNumber(
   items: CleanupItem[],
   getSortKey: (item: CleanupItem) => number
 ): CleanupItem[] {
-  return items
-    .map((item) => ({ item, sortKey: getSortKey(item) }))
-    .sort(
-      (left, right) =>
-        left.sortKey - right.sortKey || (left.item.companyId < right.item.companyId ? -1 : 1)
-    )
-    .map(({ item }) => item)
+  return [...groupByKey(items, getSortKey)]
+    .sort(([leftKey], [rightKey]) => leftKey - rightKey)
+    .flatMap(([, group]) => group)
 }
 
 /**

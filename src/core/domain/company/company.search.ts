@@ -21,6 +21,7 @@ export interface SearchIndex {
   /** Folded names without spaces or punctuation. */
   compactNames: string[]
   nameWords: string[][]
+  popularFlags: boolean[]
   nameCorpus: TextCorpus
   domainCorpus: TextCorpus
   /** Built on first use: only a query that is an address needs it. */
@@ -35,6 +36,7 @@ export function createSearchIndex(companies: readonly Company[]): SearchIndex {
     companies,
     compactNames,
     nameWords,
+    popularFlags: companies.map((company) => company.isPopular),
     nameCorpus: createTextCorpus(compactNames),
     domainCorpus: createTextCorpus(companies.map((company) => company.domains.join('\n'))),
     getCompaniesByHostname: cacheResult(() => mapCompaniesByHostname(companies)),
@@ -82,22 +84,34 @@ function findRankedMatches(index: SearchIndex, foldedQuery: string): Company[] {
   const domainMatches = /\s/.test(foldedQuery)
     ? []
     : findMatchingIndexes(index.domainCorpus, foldedQuery)
-  const companyIndexes = new Uint32Array([...new Set(nameMatches.concat(domainMatches))]).sort()
 
   // Two buckets per rank: the popular companies, then the rest.
   const buckets = Object.values(MATCH_RANKS).flatMap((): Company[][] => [[], []])
-  companyIndexes.forEach((companyIndex) => {
-    const company = index.companies[companyIndex]!
+  for (const companyIndex of mergeAscending(nameMatches, domainMatches)) {
     const rank = getMatchRank(index, companyIndex, compactQuery)
-    buckets[2 * rank + (company.isPopular ? 0 : 1)]!.push(company)
-  })
+    buckets[2 * rank + (index.popularFlags[companyIndex] ? 0 : 1)]!.push(
+      index.companies[companyIndex]!
+    )
+  }
   return buckets.flat()
+}
+
+/** Returns the ascending union of two ascending lists. */
+function mergeAscending(left: number[], right: number[]): number[] {
+  const union: number[] = []
+  let rightIndex = 0
+  for (const value of left) {
+    while (rightIndex < right.length && right[rightIndex]! < value) union.push(right[rightIndex++]!)
+    if (right[rightIndex] === value) rightIndex += 1
+    union.push(value)
+  }
+  return union.concat(right.slice(rightIndex))
 }
 
 function getMatchRank(index: SearchIndex, companyIndex: number, compactQuery: string): number {
   const compactName = index.compactNames[companyIndex]!
   if (compactName === compactQuery) return MATCH_RANKS.exactName
-  if (hasSiteName(index.companies[companyIndex]!, compactQuery)) return MATCH_RANKS.siteName
+  if (hasSiteName(index, companyIndex, compactQuery)) return MATCH_RANKS.siteName
   if (compactName.startsWith(compactQuery)) return MATCH_RANKS.namePrefix
 
   let wordOffset = 0
@@ -109,10 +123,10 @@ function getMatchRank(index: SearchIndex, companyIndex: number, compactQuery: st
 }
 
 /** Only popular companies qualify, so an obscure `face.example` does not outrank Facebook. */
-function hasSiteName(company: Company, siteName: string): boolean {
+function hasSiteName(index: SearchIndex, companyIndex: number, siteName: string): boolean {
   return (
-    company.isPopular &&
-    company.domains.some(
+    index.popularFlags[companyIndex]! &&
+    index.companies[companyIndex]!.domains.some(
       (domain) => domain.startsWith(`${siteName}.`) && domain === getRegistrableDomain(domain)
     )
   )

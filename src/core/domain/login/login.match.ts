@@ -6,6 +6,7 @@ import { sortByName, sortByRisk } from '../company/company.model'
 import { findCompanyByHostname, type SearchIndex } from '../company/company.search'
 import type { Company, Contact } from '../company/company.types'
 import { findContactByHostname, type ContactIndex } from '../company/contact.search'
+import { groupByKey } from '../group-by-key'
 import type { FoundAccount, Login } from './login.types'
 
 /** Returns one account per catalog company, highest risk first, then one per other site by name. */
@@ -14,27 +15,21 @@ export function matchLogins(
   searchIndex: SearchIndex,
   contactIndex: ContactIndex
 ): FoundAccount[] {
-  const loginsByCompany = new Map<Company, Login[]>()
-  const loginsByDomain = new Map<string, Login[]>()
-  for (const login of logins) {
-    const company = findCompanyByHostname(searchIndex, login.hostname)
-    if (company) appendLogin(loginsByCompany, company, login)
-    else appendLogin(loginsByDomain, getRegistrableDomain(login.hostname), login)
-  }
+  const loginsByCompany = groupByKey(logins, ({ hostname }) =>
+    findCompanyByHostname(searchIndex, hostname)
+  )
+  const loginsByDomain = groupByKey(loginsByCompany.get(undefined) ?? [], ({ hostname }) =>
+    getRegistrableDomain(hostname)
+  )
   return [
     ...createCatalogAccounts(loginsByCompany),
     ...createCustomAccounts(loginsByDomain, contactIndex),
   ]
 }
 
-function appendLogin<Key>(loginsByKey: Map<Key, Login[]>, key: Key, login: Login): void {
-  const logins = loginsByKey.get(key)
-  if (logins) logins.push(login)
-  else loginsByKey.set(key, [login])
-}
-
-function createCatalogAccounts(loginsByCompany: Map<Company, Login[]>): FoundAccount[] {
-  return sortByRisk([...loginsByCompany.keys()]).map((company) =>
+function createCatalogAccounts(loginsByCompany: Map<Company | undefined, Login[]>): FoundAccount[] {
+  const companies = [...loginsByCompany.keys()].filter((company) => company !== undefined)
+  return sortByRisk(companies).map((company) =>
     createAccount(createCatalogTarget(company), loginsByCompany.get(company)!, company)
   )
 }
@@ -60,7 +55,8 @@ function findContact(contactIndex: ContactIndex, logins: Login[]): Contact | und
 
 function createAccount(target: CleanupTarget, logins: Login[], company?: Company): FoundAccount {
   const usernames = [...new Set(logins.map(({ username }) => username))].filter(Boolean)
-  return { target: { ...target, accountIdentifier: joinUsernames(usernames) }, company, usernames }
+  target.accountIdentifier = joinUsernames(usernames)
+  return { target, company, usernames }
 }
 
 /** Omits each username that would exceed `MAX_ACCOUNT_IDENTIFIER_LENGTH`. */
