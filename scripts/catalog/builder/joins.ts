@@ -1,4 +1,4 @@
-import { listHostAndParents } from '../addresses'
+import { getRegistrableDomain } from '@/core/domain/address/address.model'
 import { groupByKeys, listUnique } from '../collections'
 import type { Catalog } from '../records/catalog'
 import type { JoinDecisions } from '../records/reviewed.schema'
@@ -15,7 +15,7 @@ export interface Join {
 }
 
 function getRegistrableDomains(host: string): string[] {
-  return listHostAndParents(host).slice(-1)
+  return [getRegistrableDomain(host)]
 }
 
 function areHostsRelated(left: string, right: string): boolean {

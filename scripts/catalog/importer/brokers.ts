@@ -1,6 +1,6 @@
+import { getRegistrableDomain } from '@/core/domain/address/address.model'
 import { compareText } from '@/core/domain/text/text.fold'
 
-import { listHostAndParents } from '../addresses'
 import { CatalogError } from '../catalog-error'
 import { groupByKeys } from '../collections'
 import type { Broker, Registration } from '../records/imported.schema'
@@ -38,7 +38,7 @@ export function readBrokers(filePath: string): Broker[] {
   )
   const groups = groupByKeys(sortedRegistrations, ({ registrationId, domains: [host] }) => {
     if (!host) throw new CatalogError(`${filePath}: broker ${registrationId} has no valid website`)
-    return listHostAndParents(host).slice(-1)
+    return [getRegistrableDomain(host)]
   })
   return [...groups].map(([domain, registrations]) => ({
     domain,

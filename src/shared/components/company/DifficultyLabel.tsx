@@ -5,7 +5,7 @@ import { DIFFICULTY_PRESENTATION } from '../../format/presentation'
 import { layout, useTheme } from '../../theme'
 import { AppText, type AppTextProps } from '../AppText'
 
-interface Props extends Pick<AppTextProps, 'variant' | 'maxFontSizeMultiplier'> {
+interface Props extends Pick<AppTextProps, 'maxFontSizeMultiplier'> {
   difficulty: Difficulty
 }
 
